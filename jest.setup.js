@@ -1,0 +1,12 @@
+// Hermes lacks these APIs. Removing them makes tests take the phone's code paths.
+delete global.TextDecoder;
+delete global.structuredClone;
+delete Array.prototype.toSorted;
+delete Object.groupBy;
+delete Intl.PluralRules;
+delete Intl.RelativeTimeFormat;
+
+// Simulated locks and sessions run intervals, which must not outlive their test.
+afterEach(() => {
+  jest.clearAllTimers();
+});
