@@ -17,9 +17,8 @@ module.exports = {
   fakeTimers: {enableGlobally: true, now: Date.UTC(2027, 0, 11, 9, 41)},
   transform: {
     '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest',
-    '\\.ttf$': require.resolve(
-      '@react-native/jest-preset/jest/assetFileTransformer.js',
-    ),
+    '\\.ttf$':
+      require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js'),
   },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,

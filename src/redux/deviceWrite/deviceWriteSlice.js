@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const deviceWriteSlice = createSlice({
+  name: 'deviceWrite',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const firmwareSlice = createSlice({
+  name: 'firmware',
+  initialState: {},
+  reducers: {},
+});

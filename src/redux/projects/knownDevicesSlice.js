@@ -1,0 +1,7 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+export const knownDevicesSlice = createSlice({
+  name: 'knownDevices',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,22 @@
+import {createSlice, nanoid} from '@reduxjs/toolkit';
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: {current: null},
+  reducers: {
+    /** Confirms a completed action. `key` and `params` go to i18next. */
+    toastShown: {
+      prepare: (key, params = {}) => ({payload: {id: nanoid(), key, params}}),
+      reducer: (state, {payload}) => {
+        state.current = payload;
+      },
+    },
+    toastExpired: state => {
+      state.current = null;
+    },
+  },
+  selectors: {selectToast: state => state.current},
+});
+
+export const {toastShown, toastExpired} = toastSlice.actions;
+export const {selectToast} = toastSlice.selectors;

@@ -1,0 +1,3 @@
+const ReconnectDialogs = () => null;
+
+export default ReconnectDialogs;

@@ -1,0 +1,3 @@
+const FirmwareJobBanner = () => null;
+
+export default FirmwareJobBanner;

@@ -1,0 +1,3 @@
+const FirmwareJobDialogs = () => null;
+
+export default FirmwareJobDialogs;

@@ -1,0 +1,3 @@
+const StorageFailureBanner = () => null;
+
+export default StorageFailureBanner;
