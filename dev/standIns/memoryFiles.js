@@ -1,4 +1,4 @@
-import {assertFileSizeWithinLimit} from '../../src/adapters/fileSizeLimit';
+import {assertFileSizeWithinLimit} from '../../src/adapters/files/fileSizeLimit';
 import {AppError} from '../../src/domain/appError';
 
 /**

@@ -1,5 +1,5 @@
 /* eslint-env browser */
-import {assertFileSizeWithinLimit} from '../../../src/adapters/fileSizeLimit';
+import {assertFileSizeWithinLimit} from '../../../src/adapters/files/fileSizeLimit';
 import {AppError} from '../../../src/domain/appError';
 
 const DATABASE_NAME = 'safety-lock-manager';

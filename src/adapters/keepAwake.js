@@ -1,0 +1,4 @@
+export const createKeepAwake = KeepAwake => ({
+  activate: () => KeepAwake.activateKeepAwake(),
+  deactivate: () => KeepAwake.deactivateKeepAwake(),
+});
