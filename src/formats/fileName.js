@@ -1,0 +1,23 @@
+// 4 UTF-8 bytes a code point still leave room within the 255-byte name limit.
+const MAX_STEM_LENGTH = 60;
+
+// eslint-disable-next-line no-control-regex
+const RESERVED_CHARACTERS =
+  /[\u0000-\u001f\u007f<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069]/g;
+const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
+
+/**
+ * Makes a file name that is valid on phones and PCs and inside a file:// URL.
+ *
+ * @param {string} text User text, such as a project name.
+ * @param {string} extension Without the dot.
+ */
+export const createFileName = (text, extension) => {
+  const words = text.replace(RESERVED_CHARACTERS, ' ').replace(/\s+/g, ' ');
+  const stem = Array.from(words)
+    .slice(0, MAX_STEM_LENGTH)
+    .join('')
+    .replace(/^[. ]+|[. ]+$/g, '');
+  const prefix = stem === '' || WINDOWS_DEVICE_NAME.test(stem) ? '_' : '';
+  return `${prefix}${stem}.${extension}`;
+};

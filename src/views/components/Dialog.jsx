@@ -1,0 +1,104 @@
+import {useContext, useEffect, useId} from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {colors, radii, shadows, sizes, spacing} from '../../assets/theme';
+import {useIsCompact} from '../hooks/useIsCompact';
+import AppText from './AppText';
+import ButtonRow from './ButtonRow';
+import FadeIn from './FadeIn';
+import {DialogContext} from './dialogContext';
+
+/**
+ * A centred dialog that is open while it is mounted. A touch outside does not
+ * close it, because gloves cause stray touches.
+ *
+ * @param {ReactNode[]} [props.buttons] Keyed buttons; they stay in view while
+ *   the content scrolls.
+ * @param {Function} props.onClose Called for the Android back button.
+ */
+const Dialog = ({title, message, buttons, onClose, children}) => {
+  const id = useId();
+  const {presentedId, requestPresentation} = useContext(DialogContext);
+  const insets = useSafeAreaInsets();
+  const padding = useIsCompact() ? spacing.lg : spacing.xl;
+
+  useEffect(() => requestPresentation(id), [id, requestPresentation]);
+
+  if (presentedId !== id) {
+    return null;
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}>
+      <FadeIn style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            style={[
+              styles.area,
+              {marginTop: insets.top, marginBottom: insets.bottom},
+            ]}>
+            <View style={[styles.dialog, {paddingVertical: padding}]}>
+              <ScrollView
+                bounces={false}
+                keyboardShouldPersistTaps="handled"
+                style={styles.scroll}
+                contentContainerStyle={[
+                  styles.content,
+                  {paddingHorizontal: padding},
+                ]}>
+                {title && (
+                  <AppText role="heading" variant="heading">
+                    {title}
+                  </AppText>
+                )}
+                {message && <AppText tone="neutral">{message}</AppText>}
+                {children}
+              </ScrollView>
+              {buttons && (
+                <View style={{paddingHorizontal: padding}}>
+                  <ButtonRow>{buttons}</ButtonRow>
+                </View>
+              )}
+            </View>
+          </View>
+        </KeyboardAvoidingView>
+      </FadeIn>
+    </Modal>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  area: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  dialog: {
+    flexShrink: 1,
+    gap: spacing.lg,
+    width: '100%',
+    maxWidth: sizes.maxDialogWidth,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  scroll: {flexGrow: 0},
+  content: {gap: spacing.md},
+});
+
+export default Dialog;
