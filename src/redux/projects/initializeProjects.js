@@ -1,1 +1,3 @@
-export const initializeProjects = () => async () => {};
+import {loadProjects} from './projectThunks';
+
+export const initializeProjects = () => dispatch => dispatch(loadProjects());
