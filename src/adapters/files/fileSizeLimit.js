@@ -1,4 +1,4 @@
-import {AppError} from '../domain/appError';
+import {AppError} from '../../domain/appError';
 
 /** Throws `fileTooLarge` if `byteCount` exceeds `maxByteCount`. */
 export const assertFileSizeWithinLimit = ({
