@@ -1,9 +1,7 @@
 // 4 UTF-8 bytes a code point still leave room within the 255-byte name limit.
 const MAX_STEM_LENGTH = 60;
 
-// eslint-disable-next-line no-control-regex
-const RESERVED_CHARACTERS =
-  /[\u0000-\u001f\u007f<>:"/\\|?*%#\u202a-\u202e\u2066-\u2069]/g;
+const RESERVED_CHARACTERS = /[\p{Control}\p{Bidi_Control}<>:"/\\|?*%#]/gu;
 const WINDOWS_DEVICE_NAME = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
 /**
