@@ -1,0 +1,18 @@
+export const MAX_PIN_LENGTH = 8;
+export const MAX_PIN_ATTEMPT_COUNT = 3;
+
+export const MAX_RECONNECT_ATTEMPT_COUNT = 3;
+export const RECONNECT_INTERVAL_MS = 2000;
+
+const PIN_ERROR_CODES = ['pinRequired', 'wrongPin', 'pinLockout'];
+const PAIRING_ERROR_CODES = ['bondLost', 'pairingRefused', 'pairingTimeout'];
+
+/** A PIN is a string, so leading zeros count. */
+export const isValidPin = pin => /^[0-9]{4,8}$/.test(pin);
+
+/** Whether the lock wants a PIN that the app does not have. */
+export const isPinError = error => PIN_ERROR_CODES.includes(error?.code);
+
+/** Whether another automatic attempt would only repeat a prompt or a refusal. */
+export const requiresUserAction = error =>
+  isPinError(error) || PAIRING_ERROR_CODES.includes(error?.code);
