@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">SafetyLockManager</string>
+    <string name="app_name" translatable="false">Lock Manager</string>
+    <string name="simulated_app_name" translatable="false">Lock Simulator</string>
 </resources>
