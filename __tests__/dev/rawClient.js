@@ -1,0 +1,166 @@
+import {fromByteArray, toByteArray} from 'base64-js';
+import {strToU8} from 'fflate';
+import {
+  AUTHENTICATION_UUID,
+  COMMAND_UUID,
+  RESPONSE_UUID,
+  SERVICE_UUID,
+  STATUS,
+} from '../../src/protocol/constants';
+import {decodeValue} from '../../src/protocol/fieldCodecs';
+import {
+  encodeFrame,
+  getMaxWriteLength,
+  splitIntoPackets,
+} from '../../src/protocol/frame';
+import {AUTHENTICATION} from '../../src/protocol/layouts';
+import {
+  CHUNK_OVERHEAD,
+  decodeDeviceFrame,
+  encodeChunk,
+  encodeRequest,
+} from '../../src/protocol/messages';
+import {createPacketParser} from '../../src/protocol/packetParser';
+
+const STEP_MS = 30;
+const TIMEOUT_MS = 60000;
+
+export const advanceUntil = async isDone => {
+  const deadline = Date.now() + TIMEOUT_MS;
+  while (!isDone()) {
+    if (Date.now() > deadline) {
+      throw new Error(`condition not met: timeoutMs=${TIMEOUT_MS}`);
+    }
+    await jest.advanceTimersByTimeAsync(STEP_MS);
+  }
+};
+
+export const advanceUntilSettled = async promise => {
+  let isSettled = false;
+  const markSettled = () => (isSettled = true);
+  promise.then(markSettled, markSettled);
+  await jest.advanceTimersByTimeAsync(0);
+  await advanceUntil(() => isSettled);
+  return promise;
+};
+
+/**
+ * A minimal central without any of the app's rules, so that tests see what the
+ * simulated lock enforces by itself. `pin: null` skips authentication.
+ */
+export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
+  const manager = site.createBleManager();
+  const messages = [];
+  const errors = [];
+  let requestId = 0;
+
+  const connected = await advanceUntilSettled(
+    manager.connectToDevice(lock.deviceId, {timeout: 10000}),
+  );
+  await advanceUntilSettled(connected.discoverAllServicesAndCharacteristics());
+  const device = await advanceUntilSettled(connected.requestMTU(517));
+  const maxWriteLength = getMaxWriteLength(device.mtu);
+
+  const parser = createPacketParser({
+    onFrame: frame => messages.push(decodeDeviceFrame(frame)),
+    onBadFrame: () => messages.push({kind: 'bad'}),
+  });
+  const monitor = device.monitorCharacteristicForService(
+    SERVICE_UUID,
+    RESPONSE_UUID,
+    (error, characteristic) =>
+      error
+        ? errors.push(error)
+        : parser.pushPacket(toByteArray(characteristic.value)),
+  );
+
+  const readAuthentication = async () => {
+    const {value} = await advanceUntilSettled(
+      device.readCharacteristicForService(SERVICE_UUID, AUTHENTICATION_UUID),
+    );
+    return decodeValue(AUTHENTICATION, toByteArray(value));
+  };
+
+  const sendPin = async text => {
+    await advanceUntilSettled(
+      device.writeCharacteristicWithResponseForService(
+        SERVICE_UUID,
+        AUTHENTICATION_UUID,
+        fromByteArray(strToU8(text)),
+      ),
+    );
+    return readAuthentication();
+  };
+
+  const writePacket = bytes =>
+    device.writeCharacteristicWithoutResponseForService(
+      SERVICE_UUID,
+      COMMAND_UUID,
+      fromByteArray(bytes),
+    );
+
+  const sendFrame = frame =>
+    Promise.all(
+      splitIntoPackets(encodeFrame(frame), maxWriteLength).map(writePacket),
+    );
+
+  const getMessages = kind => messages.filter(message => message.kind === kind);
+  const getFields = kind => getMessages(kind).map(message => message.fields);
+
+  const sendRequest = (name, fields) => {
+    requestId += 1;
+    sendFrame(encodeRequest(name, requestId, fields));
+    return requestId;
+  };
+
+  const waitForResponse = async id => {
+    const findResponse = () =>
+      getMessages('response').find(
+        response =>
+          response.requestId === id && response.status !== STATUS.inProgress,
+      );
+    await advanceUntil(findResponse);
+    return findResponse();
+  };
+
+  const sendChunk = async chunk => {
+    const ackCount = getMessages('chunkAck').length;
+    sendFrame(encodeChunk({epoch: 0, ...chunk}));
+    await advanceUntil(() => getMessages('chunkAck').length > ackCount);
+    return getFields('chunkAck')[ackCount];
+  };
+
+  /** Stops early if the link drops. */
+  const sendImage = async image => {
+    const chunkSize = maxWriteLength - CHUNK_OVERHEAD;
+    for (let offset = 0; offset < image.length; offset += chunkSize) {
+      if (lock.isConnected()) {
+        const data = image.subarray(offset, offset + chunkSize);
+        await sendChunk({offset, data});
+      }
+    }
+  };
+
+  if (pin !== null) {
+    await sendPin(pin);
+  }
+
+  return {
+    manager,
+    device,
+    monitor,
+    messages,
+    errors,
+    getMessages,
+    getFields,
+    readAuthentication,
+    sendPin,
+    writePacket,
+    sendFrame,
+    sendRequest,
+    waitForResponse,
+    request: (name, fields) => waitForResponse(sendRequest(name, fields)),
+    sendChunk,
+    sendImage,
+  };
+};
