@@ -27,7 +27,7 @@ const DEFAULT_SETTINGS = {
  *   action?: 'reject'|'hang'|'delay', error?: Object, delayMs?: number
  * }} CallRule
  * `name` is 'scan', 'connect', 'disconnect', 'discover', 'requestMtu',
- * 'requestPriority', 'read', 'monitor', 'writeWithResponse' or
+ * 'requestPriority', 'readRssi', 'read', 'monitor', 'writeWithResponse' or
  * 'writeWithoutResponse'. `error` holds the BleError fields for 'reject',
  * for example `{errorCode: 201, androidErrorCode: 133}`.
  */

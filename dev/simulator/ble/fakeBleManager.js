@@ -182,6 +182,10 @@ export const createFakeBleManager = ({phone, locks, subscribe}) => {
         getConnection(deviceId);
         return createDevice(deviceId);
       }),
+    readRSSIForDevice: deviceId =>
+      runCall({name: 'readRssi', deviceId}, () =>
+        createDevice(deviceId, {rssi: getConnection(deviceId).getRssi()}),
+      ),
     ...createCharacteristicMethods({runCall, emitLater, getConnection}),
     destroy: async () => terminate(),
   };

@@ -177,6 +177,7 @@ export const createGattConnection = ({phone, lock, subscribe, onClosed}) => {
     isConnected: () => session !== null,
     isDiscovered: () => isDiscovered,
     getMtu: () => mtu,
+    getRssi: () => lock.state.rssi,
     connect,
     discover,
     requestMtu,

@@ -7,6 +7,9 @@ const ERASED_BYTE = 0xff;
 
 export const getInactiveSlot = state => (state.activeSlot === 'A' ? 'B' : 'A');
 
+export const createErasedBytes = byteCount =>
+  new Uint8Array(byteCount).fill(ERASED_BYTE);
+
 /** The device's side of Start, Chunk, Verify and Reboot. */
 export const createFirmwareTransfer = ({state, getTelemetry, boot}) => {
   const checkPreconditions = () => {
@@ -44,7 +47,7 @@ export const createFirmwareTransfer = ({state, getTelemetry, boot}) => {
     state.slots[getInactiveSlot(state)] = {
       version: null,
       sha256: null,
-      bytes: new Uint8Array(fields.imageSize).fill(ERASED_BYTE),
+      bytes: createErasedBytes(fields.imageSize),
     };
     return {
       durationMs: state.behavior.eraseDurationMs,
