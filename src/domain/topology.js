@@ -132,7 +132,7 @@ export const findTopologyErrors = devices => {
     ]),
   );
   const devicesBySerial = new Map();
-  const errors = {};
+  const entries = [];
   for (const device of devices) {
     const network = networksByMasterId.get(
       device.role === 'master' ? device.id : device.masterId,
@@ -140,10 +140,10 @@ export const findTopologyErrors = devices => {
     const error =
       registerNode(device, network) ?? registerSerial(device, devicesBySerial);
     if (error) {
-      errors[device.id] = error;
+      entries.push([device.id, error]);
     }
   }
-  return errors;
+  return Object.fromEntries(entries);
 };
 
 /**

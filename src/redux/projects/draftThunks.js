@@ -1,7 +1,28 @@
+import uuid from 'react-native-uuid';
+
+import {createProject} from '../../domain/project';
 import {deriveSyncStates} from '../../domain/projectDraft';
+import {duplicateDevice, findDevice} from '../../domain/projectEdits';
 import {toastShown} from '../toast/toastSlice';
-import {draftEdited, selectDraft, selectDraftBase} from './draftSlice';
+import {
+  draftEdited,
+  draftOpened,
+  selectDraft,
+  selectDraftBase,
+} from './draftSlice';
+import {selectProject} from './projectsSlice';
 import {saveProject} from './projectThunks';
+
+/**
+ * Replaces the draft with a saved project or, without `projectId`, a new one.
+ *
+ * @returns {string} The draft's project id.
+ */
+export const openDraft = projectId => (dispatch, getState) => {
+  const projectData = selectProject(getState(), projectId) ?? createProject();
+  dispatch(draftOpened(projectData));
+  return projectData.project.id;
+};
 
 /**
  * Applies an operation of domain/projectEdits.js to the draft. A device whose
@@ -13,6 +34,13 @@ import {saveProject} from './projectThunks';
 export const editDraft = applyEdit => (dispatch, getState) => {
   const edited = applyEdit(selectDraft(getState()));
   dispatch(draftEdited(deriveSyncStates(selectDraftBase(getState()), edited)));
+};
+
+export const duplicateDraftDevice = deviceId => (dispatch, getState) => {
+  const copyId = uuid.v4();
+  dispatch(editDraft(draft => duplicateDevice(draft, deviceId, copyId)));
+  const {name} = findDevice(selectDraft(getState()), copyId);
+  dispatch(toastShown('projects.duplicated', {name}));
 };
 
 /**

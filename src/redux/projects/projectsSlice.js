@@ -62,7 +62,6 @@ export const projectsSlice = createSlice({
     /** @returns {import('../../domain/projectSchema').ProjectData|undefined} */
     selectProject: (state, projectId) => state.byId[projectId],
     selectUnreadableProjects: state => state.unreadableProjects,
-    selectUnstoredProjectIds: state => state.unstoredIds,
   },
 });
 
@@ -80,7 +79,6 @@ export const {
   selectProjectsById,
   selectProject,
   selectUnreadableProjects,
-  selectUnstoredProjectIds,
 } = projectsSlice.selectors;
 
 /** Every ProjectData, most recently modified first. */
@@ -90,6 +88,11 @@ export const selectProjects = createSelector([selectProjectsById], byId =>
       Date.parse(second.project.updatedAt) -
       Date.parse(first.project.updatedAt),
   ),
+);
+
+export const selectUnstoredProjects = createSelector(
+  [selectProjectsById, state => projectsSlice.selectSlice(state).unstoredIds],
+  (byId, unstoredIds) => unstoredIds.map(id => byId[id]),
 );
 
 export const selectProjectNames = createSelector([selectProjects], projects =>

@@ -1,1 +1,7 @@
-export const projectsScreens = {};
+import ProjectEditorScreen from './editor/ProjectEditorScreen';
+import ProjectsScreen from './list/ProjectsScreen';
+
+export const projectsScreens = {
+  Projects: ProjectsScreen,
+  ProjectEditor: ProjectEditorScreen,
+};

@@ -1,0 +1,28 @@
+import {StyleSheet, View} from 'react-native';
+
+import {radii, spacing} from '../../../assets/theme';
+import Card from '../../components/Card';
+import Divider from '../../components/Divider';
+
+/** One row of a virtualized list whose rows together look like one ListCard. */
+const CardSegment = ({isFirst, isLast, children}) => (
+  <View style={[styles.clip, isFirst && styles.first, isLast && styles.last]}>
+    <Card
+      isFlush
+      style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
+      {!isFirst && <Divider />}
+      {children}
+    </Card>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  // Keeps the shadow off the neighbouring rows.
+  clip: {overflow: 'hidden', paddingHorizontal: spacing.lg},
+  first: {paddingTop: spacing.xs},
+  last: {paddingBottom: spacing.xs},
+  joinedAbove: {marginTop: -radii.card, paddingTop: radii.card},
+  joinedBelow: {marginBottom: -radii.card, paddingBottom: radii.card},
+});
+
+export default CardSegment;
