@@ -16,6 +16,7 @@ import Screen from '../components/Screen';
 import SectionHeader from '../components/SectionHeader';
 import SegmentedControl from '../components/SegmentedControl';
 import SwitchRow from '../components/SwitchRow';
+import ClearDataCard from './ClearDataCard';
 
 const SettingsScreen = () => {
   const {t} = useTranslation();
@@ -64,6 +65,9 @@ const SettingsScreen = () => {
           onChange={isOn => handleChange({hasCrashReportConsent: isOn})}
         />
       </Card>
+
+      <SectionHeader title={t('settings.data')} />
+      <ClearDataCard />
 
       <AppText variant="secondary" tone="neutral" isCentered>
         {t('appName')} {APP_VERSION}
