@@ -10,3 +10,12 @@ delete Intl.RelativeTimeFormat;
 afterEach(() => {
   jest.clearAllTimers();
 });
+
+// The stack navigator reads this deprecated React Native export on import.
+const EXPECTED_WARNING = 'InteractionManager has been deprecated';
+const {warn} = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith(EXPECTED_WARNING)) {
+    warn(message, ...details);
+  }
+};
