@@ -49,17 +49,21 @@ const runCheck = (title, check) => {
   console.log(`ok ${title}: ${summary} (${durationS} s)`);
 };
 
-const listDependencies = () =>
-  Object.keys(readJson(path.join(PROJECT_ROOT, 'package.json')).dependencies);
+/** Returns the dependencies that hold native code, except React Native itself. */
+const listNativeLibraries = () => {
+  const {dependencies} = readJson(path.join(PROJECT_ROOT, 'package.json'));
+  const hasPodspec = name =>
+    fs
+      .readdirSync(path.join(PACKAGES_DIRECTORY, name))
+      .some(fileName => fileName.endsWith('.podspec'));
+  return Object.keys(dependencies).filter(
+    name => name !== 'react-native' && hasPodspec(name),
+  );
+};
 
 const checkAutolinking = () => {
   const {dependencies, project} = JSON.parse(runReactNativeCli(['config']));
-  const nativePackages = listDependencies().filter(name =>
-    fs
-      .readdirSync(path.join(PACKAGES_DIRECTORY, name))
-      .some(fileName => fileName.endsWith('.podspec')),
-  );
-  const libraries = nativePackages.filter(name => name !== 'react-native');
+  const libraries = listNativeLibraries();
 
   for (const platform of PLATFORMS) {
     assert(project[platform], `native project not found: platform=${platform}`);
@@ -81,7 +85,7 @@ const checkCodegen = platform => {
     `--outputPath=${outputPath}`,
   ]);
   const generatedPaths = fs.readdirSync(outputPath, {recursive: true});
-  const specNames = listDependencies()
+  const specNames = listNativeLibraries()
     .map(name => readJson(path.join(PACKAGES_DIRECTORY, name, 'package.json')))
     .map(({codegenConfig}) => codegenConfig)
     .filter(config => config && !config.includesGeneratedCode)
