@@ -1,26 +1,213 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
+import {findDifferingFields} from '../../domain/deviceConfig';
+import {
+  advanceTest,
+  hasTestPassed,
+  INITIAL_TEST,
+  interruptTest,
+} from '../../domain/functionalTest';
+import {findDeviceBySerial} from '../../domain/linking';
+import {
+  deviceConfigRead,
+  deviceInfoRead,
+  selectDeviceConfig,
+  selectDeviceInfo,
+  selectSerial,
+  sessionEnded,
+} from '../connection/connectionSlice';
+import {
+  telemetryExpired,
+  telemetryReceived,
+} from '../connection/telemetrySlice';
+import {localDataCleared} from '../localDataCleared';
 import {selectProjects} from '../projects/projectsSlice';
+
+export const WIZARD_STEPS = ['identify', 'apply', 'test', 'signOff'];
+
+const INITIAL_WIZARD = {
+  /** One of WIZARD_STEPS, or 'done'. */
+  step: 'identify',
+  /** @type {import('../../domain/functionalTest').FunctionalTest|null} */
+  test: null,
+  /** @type {import('../../domain/linking').ConnectedLock|null} */
+  testedLock: null,
+  /** @type {'interrupted'|'settingsChanged'|'firmwareChanged'|null} */
+  restartReason: null,
+};
+
+const initialState = {
+  /** The user's choice for this connection, if several projects hold the serial. */
+  chosenProjectId: null,
+  /** The device that took its model from this lock; unlinking reverts that. */
+  modelAdoptedDeviceId: null,
+  /** The device that the last sign-off named. It outlives the connection. */
+  nextDeviceId: null,
+  wizard: INITIAL_WIZARD,
+};
+
+const voidTest = (state, restartReason) => {
+  state.wizard = {...INITIAL_WIZARD, step: 'apply', restartReason};
+};
 
 export const commissioningSlice = createSlice({
   name: 'commissioning',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    projectChosen: (state, {payload: projectId}) => {
+      state.chosenProjectId = projectId;
+    },
+    modelAdopted: (state, {payload: deviceId}) => {
+      state.modelAdoptedDeviceId = deviceId;
+    },
+    wizardClosed: state => {
+      state.wizard = INITIAL_WIZARD;
+    },
+    /** A running test ends with its step: transitions count only after their prompt. */
+    wizardStepOpened: ({wizard}, {payload: step}) => {
+      wizard.step = step;
+      wizard.restartReason = null;
+      if (wizard.test && !hasTestPassed(wizard.test)) {
+        wizard.test = null;
+        wizard.testedLock = null;
+      }
+    },
+    testStarted: (state, {payload: testedLock}) => {
+      state.wizard = {
+        ...INITIAL_WIZARD,
+        step: 'test',
+        test: INITIAL_TEST,
+        testedLock,
+      };
+    },
+    testVoided: (state, {payload: restartReason}) => {
+      voidTest(state, restartReason);
+    },
+    deviceSignedOff: (state, {payload: {nextDeviceId}}) => {
+      state.wizard = {...INITIAL_WIZARD, step: 'done'};
+      state.nextDeviceId = nextDeviceId;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(telemetryReceived, ({wizard}, {payload: sample}) => {
+        if (wizard.test) {
+          wizard.test = advanceTest(wizard.test, sample);
+          if (wizard.test.hasFailed) {
+            wizard.step = 'test';
+          }
+          if (wizard.test.passTimes.length > 0) {
+            wizard.restartReason = null;
+          }
+        }
+      })
+      .addCase(telemetryExpired, ({wizard}) => {
+        if (wizard.test) {
+          const test = interruptTest(wizard.test);
+          if (test.passTimes.length < wizard.test.passTimes.length) {
+            wizard.restartReason = 'interrupted';
+          }
+          wizard.test = test;
+        }
+      })
+      .addCase(deviceConfigRead, (state, {payload: deviceConfig}) => {
+        const {testedLock} = state.wizard;
+        if (
+          testedLock &&
+          findDifferingFields(testedLock.deviceConfig, deviceConfig).length > 0
+        ) {
+          voidTest(state, 'settingsChanged');
+        }
+      })
+      .addCase(deviceInfoRead, (state, {payload: deviceInfo}) => {
+        const testedInfo = state.wizard.testedLock?.deviceInfo;
+        if (
+          testedInfo &&
+          (testedInfo.imageSha256 !== deviceInfo.imageSha256 ||
+            testedInfo.firmwareVersion !== deviceInfo.firmwareVersion)
+        ) {
+          voidTest(state, 'firmwareChanged');
+        }
+      })
+      .addCase(sessionEnded, ({nextDeviceId}) => ({
+        ...initialState,
+        nextDeviceId,
+      }))
+      .addCase(localDataCleared, () => initialState);
+  },
+  selectors: {
+    selectChosenProjectId: state => state.chosenProjectId,
+    selectModelAdoptedDeviceId: state => state.modelAdoptedDeviceId,
+    selectNextDeviceId: state => state.nextDeviceId,
+    selectWizardStep: state => state.wizard.step,
+    selectTest: state => state.wizard.test,
+    selectRestartReason: state => state.wizard.restartReason,
+    selectPassedStepCount: state => state.wizard.test?.passTimes.length ?? 0,
+    selectHasTestPassed: ({wizard}) =>
+      wizard.test !== null && hasTestPassed(wizard.test),
+  },
 });
 
+export const {
+  projectChosen,
+  modelAdopted,
+  wizardClosed,
+  wizardStepOpened,
+  testStarted,
+  testVoided,
+  deviceSignedOff,
+} = commissioningSlice.actions;
+
+export const {
+  selectChosenProjectId,
+  selectModelAdoptedDeviceId,
+  selectNextDeviceId,
+  selectWizardStep,
+  selectTest,
+  selectRestartReason,
+  selectPassedStepCount,
+  selectHasTestPassed,
+} = commissioningSlice.selectors;
+
+/** @returns {import('../../domain/linking').ConnectedLock|null} As last read. */
+export const selectConnectedLock = createSelector(
+  [selectDeviceInfo, selectDeviceConfig],
+  (deviceInfo, deviceConfig) => deviceInfo && {deviceInfo, deviceConfig},
+);
+
 /**
- * The planned device of the connected lock.
+ * A project's entry for the connected lock.
  *
- * @returns {{projectId: string, deviceId: string}|null}
+ * @typedef {Object} Link
+ * @property {import('../../domain/projectSchema').ProjectData} projectData
+ * @property {import('../../domain/projectSchema').PlannedDevice} device
  */
+
+/** @returns {Link[]} One per project that holds the connected lock's serial. */
+export const selectLinks = createSelector(
+  [selectProjects, selectSerial],
+  (projects, serial) =>
+    serial === null
+      ? []
+      : projects.flatMap(projectData => {
+          const device = findDeviceBySerial(projectData, serial);
+          return device ? [{projectData, device}] : [];
+        }),
+);
+
+/** @returns {Link|null} The only link, or the one that the user chose. */
+export const selectActiveLink = state => {
+  const links = selectLinks(state);
+  if (links.length === 1) {
+    return links[0];
+  }
+  const projectId = selectChosenProjectId(state);
+  return links.find(link => link.projectData.project.id === projectId) ?? null;
+};
+
+/** @returns {{projectId: string, deviceId: string}|null} The ids of the active link. */
 export const selectLinkedDevice = createSelector(
-  [selectProjects, state => state.connection.deviceInfo?.serial],
-  (projects, serial) => {
-    const devices = projects.flatMap(projectData =>
-      projectData.devices.filter(device => device.serial === serial),
-    );
-    return devices.length === 1
-      ? {projectId: devices[0].projectId, deviceId: devices[0].id}
-      : null;
-  },
+  [selectActiveLink],
+  link =>
+    link && {projectId: link.projectData.project.id, deviceId: link.device.id},
 );
