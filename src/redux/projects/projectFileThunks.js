@@ -48,25 +48,20 @@ export const importProject =
 const shareProjectText =
   (name, text) =>
   async (dispatch, getState, {share}) => {
-    try {
-      const isShared = await share.shareTextFile({
-        fileName: createFileName(name, 'json'),
-        mimeType: 'application/json',
-        text,
-      });
-      if (isShared) {
-        dispatch(toastShown('projects.exported'));
-      }
-      return null;
-    } catch (error) {
-      return serializeError(error);
+    const isShared = await share.shareTextFile({
+      fileName: createFileName(name, 'json'),
+      mimeType: 'application/json',
+      text,
+    });
+    if (isShared) {
+      dispatch(toastShown('projects.exported'));
     }
   };
 
 /**
  * Shares the version in memory, so it also rescues a project that is not stored.
  *
- * @returns {Promise<import('../../domain/appError').SerializedError|null>}
+ * @throws {AppError} `shareFailed`
  */
 export const exportProject = projectId => (dispatch, getState) => {
   const projectData = selectProject(getState(), projectId);
@@ -78,7 +73,7 @@ export const exportProject = projectId => (dispatch, getState) => {
 /**
  * Shares the stored text unchanged, for repair or for a newer app.
  *
- * @returns {Promise<import('../../domain/appError').SerializedError|null>}
+ * @throws {AppError} `projectReadFailed` or `shareFailed`
  */
 export const exportUnreadableProject =
   ({id, name}) =>
@@ -87,9 +82,9 @@ export const exportUnreadableProject =
     try {
       text = await projectRepository.readProjectText(id);
     } catch {
-      return serializeError(
-        new AppError('projectReadFailed', 'getItem failed', {projectId: id}),
-      );
+      throw new AppError('projectReadFailed', 'getItem failed', {
+        projectId: id,
+      });
     }
     return dispatch(shareProjectText(name ?? id, text));
   };

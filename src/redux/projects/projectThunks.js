@@ -85,7 +85,7 @@ export const saveProject = projectData => async dispatch => {
   return dispatch(storeValidProject(validData));
 };
 
-/** @returns {Promise<import('../../domain/appError').SerializedError|null>} */
+/** @throws {AppError} `projectSizeLimit` */
 export const duplicateProject = projectId => async (dispatch, getState) => {
   const source = selectProject(getState(), projectId);
   const name = createUniqueProjectName(
@@ -95,16 +95,18 @@ export const duplicateProject = projectId => async (dispatch, getState) => {
   const {status, error} = await dispatch(
     saveProject(copyProjectPlan(source, name)),
   );
+  if (error) {
+    throw new AppError(error.code, 'copy rejected', error.params);
+  }
   if (status === 'stored') {
     dispatch(toastShown('projects.duplicated', {name}));
   }
-  return error ?? null;
 };
 
 /**
  * Deletes a readable or unreadable project with its devices and records.
  *
- * @returns {Promise<import('../../domain/appError').SerializedError|null>}
+ * @throws {AppError} `projectDeleteFailed`
  */
 export const deleteProject =
   projectId =>
@@ -112,11 +114,10 @@ export const deleteProject =
     try {
       await projectRepository.removeProject(projectId);
     } catch {
-      return serializeError(
-        new AppError('projectDeleteFailed', 'removeItem failed', {projectId}),
-      );
+      throw new AppError('projectDeleteFailed', 'removeItem failed', {
+        projectId,
+      });
     }
     dispatch(projectDeleted(projectId));
     dispatch(toastShown('projects.deleted'));
-    return null;
   };

@@ -1,4 +1,4 @@
-import {AppError, serializeError} from '../../domain/appError';
+import {AppError} from '../../domain/appError';
 import {toastShown} from '../toast/toastSlice';
 import {selectUnstoredSerials} from './knownDevicesSlice';
 import {loadKnownDevices, storeKnownDevice} from './knownDeviceThunks';
@@ -11,7 +11,7 @@ export const loadStoredData = () => dispatch =>
 /**
  * Writes everything again whose last write failed.
  *
- * @returns {Promise<import('../../domain/appError').SerializedError|null>}
+ * @throws {AppError} `storageWriteFailed`
  */
 export const retryFailedWrites = () => async (dispatch, getState) => {
   await Promise.all([
@@ -25,9 +25,8 @@ export const retryFailedWrites = () => async (dispatch, getState) => {
   const isStored =
     selectUnstoredProjects(getState()).length === 0 &&
     selectUnstoredSerials(getState()).length === 0;
-  if (isStored) {
-    dispatch(toastShown('projects.storage.retrySucceeded'));
-    return null;
+  if (!isStored) {
+    throw new AppError('storageWriteFailed', 'setItem failed');
   }
-  return serializeError(new AppError('storageWriteFailed', 'setItem failed'));
+  dispatch(toastShown('projects.storage.retrySucceeded'));
 };

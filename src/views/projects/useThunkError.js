@@ -1,14 +1,24 @@
 import {useState} from 'react';
 import {useDispatch} from 'react-redux';
 
-/** For thunks that resolve to a SerializedError or null: holds the last result. */
+import {serializeError} from '../../domain/appError';
+
+/** Runs thunks that can reject, and holds the failure for an ErrorDialog. */
 export const useThunkError = () => {
   const dispatch = useDispatch();
   const [error, setError] = useState(null);
 
+  const runThunk = async thunk => {
+    try {
+      await dispatch(thunk);
+    } catch (thunkError) {
+      setError(serializeError(thunkError));
+    }
+  };
+
   return {
     error,
-    runThunk: async thunk => setError(await dispatch(thunk)),
+    runThunk,
     showError: setError,
     clearError: () => setError(null),
   };

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {shareHandoverReport} from '../../../redux/commissioning/reportThunks';
 import {exportProject} from '../../../redux/projects/projectFileThunks';
 import MenuDialog from '../../components/MenuDialog';
 
@@ -17,6 +18,12 @@ const ShareMenu = ({projectId, hasEdits, onShare, onClose}) => {
           label: t('projects.exportFile'),
           description: t('projects.share.fileDescription'),
           onPress: () => onShare(exportProject(projectId)),
+        },
+        {
+          icon: 'description',
+          label: t('projects.share.report'),
+          description: t('projects.share.reportDescription'),
+          onPress: () => onShare(shareHandoverReport(projectId)),
         },
       ]}
       onClose={onClose}
