@@ -4,6 +4,8 @@ import {SLOTS} from './enums';
 
 export const RESUME_WINDOW_MS = 5 * 60 * 1000;
 
+export const RESULT_UNKNOWN_CODE = 'firmwareResultUnknown';
+
 /** The phases that do work, in order. */
 export const STEP_PHASES = [
   'validating',
@@ -72,3 +74,33 @@ export const computeProgress = (storedByteCount, imageSize) =>
   Math.floor((storedByteCount * 100) / imageSize);
 
 export const getOtherSlot = slot => SLOTS.find(other => other !== slot);
+
+export const isResultUnknown = job => job.error === RESULT_UNKNOWN_CODE;
+
+export const isResumable = (job, now) => now < job.resumableUntil;
+
+export const completeJob = job => ({
+  ...job,
+  phase: 'done',
+  progress: 100,
+  error: null,
+  errorParams: {},
+  failedPhase: null,
+  runningVersion: job.toVersion,
+});
+
+/** @param {import('./appError').SerializedError} error */
+export const failJob = (job, {code, params}) => ({
+  ...job,
+  phase: 'failed',
+  error: code,
+  errorParams: params,
+  failedPhase: job.failedPhase ?? job.phase,
+  runningVersion: code === RESULT_UNKNOWN_CODE ? null : job.fromVersion,
+});
+
+/** A job that was stored during the reboot missed its result. */
+export const restoreJob = job =>
+  job.phase === 'rebooting'
+    ? failJob(job, {code: RESULT_UNKNOWN_CODE, params: {}})
+    : job;
