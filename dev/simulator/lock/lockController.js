@@ -9,6 +9,8 @@ import {createRequestQueue} from './requestQueue';
 import {computeTelemetry} from './telemetry';
 import {createWiredBus} from './wiredBus';
 
+const WRITE_NAMES = ['writeConfig', 'writeNetwork'];
+
 /** The lock's firmware: connects its parts and routes commands to them. */
 export const createLockController = ({state, locks, notifyChange}) => {
   const received = {frames: [], countByName: {}};
@@ -77,6 +79,11 @@ export const createLockController = ({state, locks, notifyChange}) => {
     return {action, downMs: plan.downMs};
   };
 
+  const getWriteFaultRule = ({name}) => {
+    const action = state.behavior.writeResponseFault;
+    return action && WRITE_NAMES.includes(name) ? {action} : undefined;
+  };
+
   const recordCommand = command => {
     const {name, fields} = command;
     received.countByName[name] = (received.countByName[name] ?? 0) + 1;
@@ -104,7 +111,9 @@ export const createLockController = ({state, locks, notifyChange}) => {
       const fields = firmwareTransfer.receiveChunk(command.fields);
       send({name: command.name, fields}, takeDueLinkDrop());
     } else {
-      requestQueue.enqueueRequest(command, send);
+      requestQueue.enqueueRequest(command, response =>
+        send(response, getWriteFaultRule(response)),
+      );
     }
   };
 

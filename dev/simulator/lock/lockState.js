@@ -48,6 +48,8 @@ const DEFAULT_BEHAVIOR = {
 
   /** A non-zero status refuses writeConfig and writeNetwork. */
   writeAckStatus: 0,
+  /** 'drop' or 'dropLink': a write executes, but its response is lost. */
+  writeResponseFault: null,
   /** writeConfig is acknowledged, but these fields are stored instead. */
   storedConfigOverrides: {},
   /** writeNetwork is acknowledged, but nothing changes. */
