@@ -158,7 +158,6 @@ export const createDeviceSession = ({deviceLink}) => {
     getDeviceInfo: () => deviceInfo,
     getMaxWriteLength: () => maxWriteLength,
     setConnectionPriority: deviceLink.setConnectionPriority,
-    readRssi: deviceLink.readRssi,
     on: (eventName, listener) => {
       emitter.on(eventName, listener);
       return () => {

@@ -76,9 +76,6 @@ export const connectionSlice = createSlice({
     deviceConfigRead: (state, {payload}) => {
       state.deviceConfig = payload;
     },
-    rssiRead: (state, {payload}) => {
-      state.rssi = payload;
-    },
     promptOpened: (state, {payload}) => {
       const {serial, name, isReconnect = false, error = null} = payload;
       state.prompt = {serial, name, isReconnect, isPending: false, error};
@@ -112,7 +109,6 @@ export const {
   sessionEnded,
   deviceInfoRead,
   deviceConfigRead,
-  rssiRead,
   promptOpened,
   promptClosed,
   attemptStarted,
@@ -136,7 +132,7 @@ export const selectDeviceInfo = state => state.connection.deviceInfo;
 export const selectDeviceConfig = state => state.connection.deviceConfig;
 export const selectDeviceName = state =>
   state.connection.deviceConfig?.name ?? null;
-/** The last measured signal strength in dBm, or null. */
+/** The signal strength in dBm when the link last came up, or null. */
 export const selectRssi = state => state.connection.rssi;
 
 export const selectReconnectAttempt = state =>

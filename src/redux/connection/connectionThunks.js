@@ -15,31 +15,31 @@ const trackAttempt = runAttempt => async dispatch => {
   dispatch(attemptStarted());
   try {
     await runAttempt();
-    return true;
+    return null;
   } catch (cause) {
     const error = serializeError(cause);
     if (error.code !== 'connectCancelled') {
       dispatch(attemptFailed(error));
     }
-    return false;
+    return error;
   }
 };
 
-/** Starts a session. Resolves with whether it succeeded; the prompt holds the error. */
+/** Starts a session. Resolves with null, or with a SerializedError. */
 export const connectDevice =
   ({serial, pin}) =>
   (dispatch, _getState, {session}) =>
     dispatch(trackAttempt(() => session.connect({serial, pin})));
 
-/** Answers the open prompt. Resolves with whether the lock is now connected. */
+/** Answers the open prompt. Resolves with null, or with a SerializedError. */
 export const submitPin =
   pin =>
   async (dispatch, getState, {session}) => {
-    const prompt = selectPrompt(getState());
-    if (!prompt || prompt.isPending) {
-      return false;
+    const {serial, isReconnect, isPending} = selectPrompt(getState());
+    // A double tap must not spend two PIN attempts.
+    if (isPending) {
+      return {code: 'connectCancelled', params: {}};
     }
-    const {serial, isReconnect} = prompt;
     return dispatch(
       isReconnect
         ? trackAttempt(() => session.reconnectWithPin(pin))

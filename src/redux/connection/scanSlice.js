@@ -66,6 +66,5 @@ export const {
 export const selectBluetoothPermission = state => state.scan.permission;
 export const selectIsScanning = state => state.scan.startedAt !== null;
 export const selectScanResults = state => state.scan.results;
-export const selectHasFoundNothing = state =>
-  state.scan.hasTimedOut && state.scan.results.length === 0;
+export const selectHasScanTimedOut = state => state.scan.hasTimedOut;
 export const selectScanError = state => state.scan.error;

@@ -1,10 +1,11 @@
 import {serializeError} from '../../domain/appError';
+import {toastShown} from '../toast/toastSlice';
 import {
   permissionResolved,
   scanFailed,
   scanRequested,
   scanResultsReceived,
-  selectBluetoothPermission,
+  scanResultsCleared,
 } from './scanSlice';
 
 // Each lock advertises several times a second; the list updates less often.
@@ -39,7 +40,7 @@ const scanIntoStore = (dispatch, deviceLink) => {
  */
 export const startScan =
   () =>
-  (dispatch, getState, {appState, deviceLink, permissions}) => {
+  (dispatch, _getState, {appState, deviceLink, permissions}) => {
     let isStopped = false;
     let isAppActive = true;
     let stopScan = null;
@@ -59,25 +60,15 @@ export const startScan =
       }
     };
 
-    // Android's check cannot tell 'blocked' from 'denied'; only a request can.
-    const applyCheckedPermission = permission => {
-      const wasBlocked = selectBluetoothPermission(getState()) === 'blocked';
-      applyPermission(
-        wasBlocked && permission === 'denied' ? 'blocked' : permission,
-      );
-    };
-
     const reportError = error => dispatch(scanFailed(serializeError(error)));
 
     const unsubscribe = appState.onChange(isActive => {
       isAppActive = isActive;
       if (isActive) {
-        permissions
-          .checkBluetooth()
-          .then(applyCheckedPermission)
-          .catch(reportError);
+        permissions.checkBluetooth().then(applyPermission).catch(reportError);
       } else {
         pauseScan();
+        dispatch(scanResultsCleared());
       }
     });
     permissions.requestBluetooth().then(applyPermission).catch(reportError);
@@ -87,4 +78,18 @@ export const startScan =
       unsubscribe();
       pauseScan();
     };
+  };
+
+/** @param {'app'|'bluetooth'|'location'} page */
+export const openSystemSettings =
+  page =>
+  (dispatch, _getState, {permissions}) => {
+    const openPage = {
+      app: permissions.openAppSettings,
+      bluetooth: permissions.openBluetoothSettings,
+      location: permissions.openLocationSettings,
+    }[page];
+    return openPage().catch(() =>
+      dispatch(toastShown('connection.settingsUnavailable')),
+    );
   };

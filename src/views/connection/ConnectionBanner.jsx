@@ -1,0 +1,59 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {MAX_RECONNECT_ATTEMPT_COUNT} from '../../domain/connection';
+import {selectReconnectAttempt} from '../../redux/connection/connectionSlice';
+import {reconnectDevice} from '../../redux/connection/connectionThunks';
+import {openSystemSettings} from '../../redux/connection/scanThunks';
+import {selectBannerState} from '../../redux/connection/selectBannerState';
+import Banner from '../components/Banner';
+
+const APPEARANCES = {
+  connected: {tone: 'ok', icon: 'bluetooth-connected'},
+  noData: {tone: 'warning', icon: 'history'},
+  weakLink: {tone: 'warning', icon: 'signal-cellular-alt-1-bar'},
+  updating: {tone: 'action', icon: 'system-update-alt'},
+  reconnecting: {tone: 'warning', icon: 'bluetooth-searching'},
+  updateReconnecting: {tone: 'warning', icon: 'bluetooth-searching'},
+  pinRequired: {tone: 'fault', icon: 'password'},
+  bluetoothOff: {tone: 'fault', icon: 'bluetooth-disabled'},
+  lost: {tone: 'fault', icon: 'bluetooth-disabled'},
+  disconnected: {tone: 'neutral', icon: 'bluetooth-disabled'},
+};
+
+const ConnectionBanner = () => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const bannerState = useSelector(selectBannerState);
+  const attempt = useSelector(selectReconnectAttempt);
+
+  const handleReconnect = () => dispatch(reconnectDevice());
+
+  const action = {
+    lost: {label: t('connection.reconnect'), onPress: handleReconnect},
+    pinRequired: {label: t('connection.enterPin'), onPress: handleReconnect},
+    bluetoothOff: {
+      label: t('actions.openSettings'),
+      onPress: () => dispatch(openSystemSettings('bluetooth')),
+    },
+    disconnected: {
+      label: t('actions.connectDevice'),
+      onPress: () => navigation.popTo('Scan'),
+    },
+  }[bannerState];
+
+  return (
+    <Banner
+      {...APPEARANCES[bannerState]}
+      text={t(`connection.banner.${bannerState}`, {
+        attempt,
+        attemptCount: MAX_RECONNECT_ATTEMPT_COUNT,
+      })}
+      actions={action ? [action] : []}
+    />
+  );
+};
+
+export default ConnectionBanner;
