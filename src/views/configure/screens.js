@@ -1,1 +1,5 @@
-export const configureScreens = {};
+import PlannedConfigureScreen from './PlannedConfigureScreen';
+
+export const configureScreens = {
+  PlannedConfigure: PlannedConfigureScreen,
+};
