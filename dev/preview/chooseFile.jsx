@@ -1,11 +1,12 @@
 import {createRoot} from 'react-dom/client';
 
 import {SAMPLE_FIRMWARE_FILES} from '../samplePackages';
+import {SAMPLE_PROJECT_FILES} from '../sampleProjects';
 import FileChooser from './FileChooser';
 
 const SAMPLE_FILES = {
   firmware: SAMPLE_FIRMWARE_FILES,
-  project: [],
+  project: SAMPLE_PROJECT_FILES,
 };
 
 /** @returns {Promise<File|null>} */

@@ -3,12 +3,20 @@ import {createRoot} from 'react-dom/client';
 import App from '../../App';
 import {createAppStore} from '../../src/redux/createAppStore';
 import {createFakeDeviceLink} from '../fakeDeviceLink';
-import {createSampleSite} from '../simulator/sampleSite';
+import {restoreSampleSite, serializeSite} from '../simulator/siteSnapshot';
 import {createBrowserAdapters} from '../standIns/browser/createBrowserAdapters';
+import PreviewSimulator from './PreviewSimulator';
 import {chooseFile} from './chooseFile';
 import './preview.css';
 
-const site = createSampleSite();
+const SITE_KEY = 'simulatedSite';
+
+// A reload restarts the app, while the locks keep their state.
+const site = restoreSampleSite(sessionStorage.getItem(SITE_KEY));
+window.addEventListener('pagehide', () =>
+  sessionStorage.setItem(SITE_KEY, serializeSite(site)),
+);
+
 const adapters = {
   ...createBrowserAdapters({phone: site.phone, chooseFile}),
   deviceLink: createFakeDeviceLink(site),
@@ -19,3 +27,6 @@ const store = createAppStore(adapters);
 window.preview = {site, adapters, store};
 
 createRoot(document.getElementById('phone')).render(<App store={store} />);
+createRoot(document.getElementById('simulator')).render(
+  <PreviewSimulator site={site} />,
+);
