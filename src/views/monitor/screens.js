@@ -1,1 +1,7 @@
-export const monitorScreens = {};
+import DashboardScreen from './DashboardScreen';
+import ElectricalPathScreen from './ElectricalPathScreen';
+
+export const monitorScreens = {
+  Dashboard: DashboardScreen,
+  ElectricalPath: ElectricalPathScreen,
+};

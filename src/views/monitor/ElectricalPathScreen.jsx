@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useSelector} from 'react-redux';
+
+import {spacing} from '../../assets/theme';
+import {PATH_ELEMENTS} from '../../domain/electricalPath';
+import {selectHasLiveData} from '../../redux/diagnostics/monitorSelectors';
+import Card from '../components/Card';
+import SectionHeader from '../components/SectionHeader';
+import DeviceScreen from '../connection/DeviceScreen';
+import OperatingStateList from './OperatingStateList';
+import PathElementRow from './PathElementRow';
+import StaleNotice from './StaleNotice';
+
+const ElectricalPathScreen = () => {
+  const {t} = useTranslation();
+  const hasLiveData = useSelector(selectHasLiveData);
+
+  return (
+    <DeviceScreen title={t('monitor.path.title')}>
+      {!hasLiveData && <StaleNotice />}
+      <Card isFlush style={styles.chain}>
+        {PATH_ELEMENTS.map((element, index) => (
+          <PathElementRow
+            key={element}
+            element={element}
+            isLast={index === PATH_ELEMENTS.length - 1}
+          />
+        ))}
+      </Card>
+      <SectionHeader title={t('monitor.path.operatingState')} />
+      <OperatingStateList />
+    </DeviceScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  chain: {padding: spacing.lg},
+});
+
+export default ElectricalPathScreen;
