@@ -1,0 +1,99 @@
+import {createFullLineProject, signOffDevice} from '../../dev/sampleProjects';
+import {
+  countSignedOff,
+  deriveDeviceStatuses,
+} from '../../src/domain/deviceStatus';
+import {findDevice, updateDevice} from '../../src/domain/projectEdits';
+import {
+  buildNetworkProject,
+  buildProject,
+  createMaster,
+} from './projectTestData';
+
+const signOff = (projectData, deviceId = 'A') =>
+  signOffDevice(projectData, findDevice(projectData, deviceId));
+
+const getStatus = (projectData, knownDevices = {}) =>
+  deriveDeviceStatuses(projectData, knownDevices).A;
+
+const updateRecord = (projectData, changes) => ({
+  ...projectData,
+  commissioning: [{...projectData.commissioning[0], ...changes}],
+});
+
+test.each([
+  [{}, 'notTested'],
+  [{serial: null}, 'notLinked'],
+  [{syncState: 'unsynced'}, 'unsynced'],
+])('without a record, a device with %j is %s', (changes, status) => {
+  const projectData = updateDevice(buildNetworkProject(), 'A', changes);
+
+  expect(getStatus(projectData)).toBe(status);
+});
+
+test.each([
+  [{}, 'signedOff'],
+  [{serial: null}, 'notLinked'],
+  [{serial: 'SL000002'}, 'retestNeeded'],
+  [{releaseDelayMs: 500, syncState: 'unsynced'}, 'retestNeeded'],
+  [{syncState: 'unsynced'}, 'unsynced'],
+])('after sign-off, a device with %j is %s', (changes, status) => {
+  const projectData = updateDevice(
+    signOff(buildNetworkProject()),
+    'A',
+    changes,
+  );
+
+  expect(getStatus(projectData)).toBe(status);
+});
+
+test.each([
+  ['after', '2027-01-01T00:00:00Z', 'retestNeeded'],
+  ['before', '2026-01-01T00:00:00Z', 'signedOff'],
+])(
+  'other firmware seen %s the sign-off (%s) gives %s',
+  (_order, lastSeenAt, status) => {
+    const knownDevices = {SL000001: {firmwareVersion: '2.4.0', lastSeenAt}};
+
+    expect(getStatus(signOff(buildNetworkProject()), knownDevices)).toBe(
+      status,
+    );
+  },
+);
+
+test('only the latest record counts', () => {
+  const changed = updateDevice(signOff(buildNetworkProject()), 'A', {
+    releaseDelayMs: 500,
+  });
+  const reverted = updateDevice(signOff(changed), 'A', {releaseDelayMs: 0});
+
+  expect(getStatus(reverted)).toBe('retestNeeded');
+});
+
+test('a record without a device id belongs to the device with its serial', () => {
+  const projectData = updateRecord(signOff(buildNetworkProject()), {
+    deviceConfigId: null,
+  });
+
+  expect(getStatus(projectData)).toBe('signedOff');
+});
+
+test('a record of a failed test is no sign-off', () => {
+  const projectData = updateRecord(signOff(buildNetworkProject()), {
+    testResults: {gateOpen: true, gateClose: true, lock: false},
+  });
+
+  expect(getStatus(projectData)).toBe('retestNeeded');
+});
+
+test('a master without slaves is not signed off, even with a record', () => {
+  const projectData = buildProject(createMaster('A', {serial: 'SL000001'}));
+
+  expect(getStatus(signOff(projectData))).toBe('incompleteNetwork');
+});
+
+test('the count leaves out every open status', () => {
+  const statuses = deriveDeviceStatuses(createFullLineProject(), {});
+
+  expect(countSignedOff(statuses)).toBe(11);
+});
