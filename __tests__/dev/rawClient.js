@@ -1,5 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {strToU8} from 'fflate';
+import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
 import {
   AUTHENTICATION_UUID,
   COMMAND_UUID,
@@ -163,4 +164,10 @@ export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
     sendChunk,
     sendImage,
   };
+};
+
+export const connectToMaster = async options => {
+  const site = createSampleSite();
+  const lock = site.getLock(MASTER_SERIAL);
+  return {site, lock, client: await connectRawClient(site, lock, options)};
 };
