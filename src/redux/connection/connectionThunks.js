@@ -18,9 +18,9 @@ const trackAttempt = runAttempt => async dispatch => {
     return null;
   } catch (cause) {
     const error = serializeError(cause);
-    if (error.code !== 'connectCancelled') {
-      dispatch(attemptFailed(error));
-    }
+    dispatch(
+      error.code === 'connectCancelled' ? promptClosed() : attemptFailed(error),
+    );
     return error;
   }
 };
