@@ -2,7 +2,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {spacing} from '../../src/assets/theme';
 import AppText from '../../src/views/components/AppText';
-import OptionButton, {OPTION_HEIGHT} from './OptionButton';
+import OptionButton from './OptionButton';
 
 const getOptionRole = (control, option) => {
   if (option.isSelected === undefined) {
@@ -39,10 +39,11 @@ const ControlRow = ({control}) => (
   </View>
 );
 
+// In a narrow panel the body wraps to a line below its label.
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm},
-  label: {justifyContent: 'center', width: 92, minHeight: OPTION_HEIGHT},
-  body: {flex: 1, gap: spacing.xs},
+  row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+  label: {width: 92, paddingTop: spacing.md, paddingBottom: spacing.xs},
+  body: {flexGrow: 1, flexShrink: 1, flexBasis: 300, gap: spacing.xs},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
 });
 

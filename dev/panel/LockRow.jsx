@@ -37,12 +37,12 @@ const LockRow = ({lock, isSelected, onPress}) => {
           )}
         </View>
         <AppText variant="caption" tone="neutral" numberOfLines={1}>
-          {`${lock.serial} · ${describeRole(config)} · v${lock.getFirmwareVersion()}`}
+          {`${lock.serial} · v${lock.getFirmwareVersion()} · ${describeRole(config)}`}
         </AppText>
       </View>
       <View style={styles.trailing}>
         <AppText variant="label" isTabular>{`PIN ${lock.pin}`}</AppText>
-        <Chip {...getStatusChip(lock)} style={styles.status} />
+        <Chip {...getStatusChip(lock)} />
       </View>
     </Touchable>
   );
@@ -75,15 +75,7 @@ const styles = StyleSheet.create({
   identity: {flex: 1},
   nameLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   name: {flexShrink: 1},
-  trailing: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.md,
-    maxWidth: '38%',
-  },
-  status: {minWidth: 88},
+  trailing: {alignItems: 'flex-end'},
 });
 
 export default LockRow;

@@ -1,10 +1,8 @@
 import {StyleSheet} from 'react-native';
 
-import {colors, radii, spacing, tones} from '../../src/assets/theme';
+import {colors, radii, sizes, spacing, tones} from '../../src/assets/theme';
 import AppText from '../../src/views/components/AppText';
 import Touchable from '../../src/views/components/Touchable';
-
-export const OPTION_HEIGHT = 44;
 
 const OptionButton = ({role, groupLabel, option}) => (
   <Touchable
@@ -15,6 +13,7 @@ const OptionButton = ({role, groupLabel, option}) => (
     style={[
       styles.option,
       role === 'button' && styles.action,
+      role === 'checkbox' && styles.toggle,
       option.isSelected && styles.selected,
     ]}>
     <AppText
@@ -30,13 +29,15 @@ const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 64,
+    flexGrow: 1,
+    minWidth: 56,
     maxWidth: '100%',
-    minHeight: OPTION_HEIGHT,
-    paddingHorizontal: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.input,
     backgroundColor: tones.neutral.tint,
   },
+  toggle: {minWidth: '22%'},
   action: {backgroundColor: tones.action.tint},
   selected: {backgroundColor: tones.action.color},
   selectedLabel: {color: colors.onDark},

@@ -13,10 +13,11 @@ import {EVENT_TEXTS} from '../simulator/lock/eventLog';
 
 const DEFAULT_DOWN_MS = 45000;
 const DOWN_TIMES_MS = {'5 s': 5000, '45 s': DEFAULT_DOWN_MS, '6 min': 360000};
-const FAULT_CODES = Object.keys(EVENT_TEXTS).filter(
-  // The voltage control raises W201 and W202.
-  code => !code.startsWith('I') && code !== 'W201' && code !== 'W202',
+const ERROR_CODES = Object.keys(EVENT_TEXTS).filter(code =>
+  code.startsWith('E'),
 );
+// The voltage control raises W201 and W202.
+const WARNING_CODES = ['W203', 'W204', 'W205'];
 
 const createChoice = (label, currentValue, setValue, valuesByLabel) => ({
   label,
@@ -83,20 +84,27 @@ export const getMachineControls = lock => [
   }),
 ];
 
+const createFaultToggles = (lock, label, codes) => {
+  const activeCodes = lock
+    .getActiveFaultCodes()
+    .filter(code => codes.includes(code));
+  return {
+    label,
+    isMultiple: true,
+    hint: activeCodes.map(code => `${code} ${EVENT_TEXTS[code]}`).join('\n'),
+    options: codes.map(code => ({
+      label: code,
+      isSelected: activeCodes.includes(code),
+      onPress: () => lock.setFault(code, !activeCodes.includes(code)),
+    })),
+  };
+};
+
 export const getFaultControls = lock => {
-  const activeCodes = lock.getActiveFaultCodes();
   const {storedConfigOverrides, isNetworkWriteIgnored} = lock.state.behavior;
   return [
-    {
-      label: 'Faults',
-      isMultiple: true,
-      hint: activeCodes.map(code => `${code} ${EVENT_TEXTS[code]}`).join('\n'),
-      options: FAULT_CODES.map(code => ({
-        label: code,
-        isSelected: activeCodes.includes(code),
-        onPress: () => lock.setFault(code, !activeCodes.includes(code)),
-      })),
-    },
+    createFaultToggles(lock, 'Errors', ERROR_CODES),
+    createFaultToggles(lock, 'Warnings', WARNING_CODES),
     createBehaviorChoice(lock, 'Safety output', 'isOutputStuckOn', {
       Normal: false,
       'Stuck ON': true,
