@@ -1,4 +1,5 @@
 import {findNextFreeAddress, findTopologyErrors} from './topology';
+import {isGateSecured} from './writeRules';
 
 /**
  * A lock on a master's bus, as `readNetwork` reports it.
@@ -21,6 +22,17 @@ import {findNextFreeAddress, findTopologyErrors} from './topology';
  *
  * @typedef {Object<string, {isAttached: boolean, nodeAddress: number|null}>} NodeEdits
  */
+
+/** @returns {Node['nodeState']|null} Null without fresh `telemetry`. */
+export const deriveNodeState = telemetry => {
+  if (telemetry === null) {
+    return null;
+  }
+  if (telemetry.status === 'error') {
+    return 'error';
+  }
+  return isGateSecured(telemetry) ? 'secured' : 'unsecured';
+};
 
 const NOT_ATTACHED_SORT_KEY = 256;
 
