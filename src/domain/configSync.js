@@ -1,6 +1,5 @@
 import {
   createConfigSchema,
-  findDifferingFields,
   getPlannedVoltageRange,
   pickConfig,
 } from './deviceConfig';
@@ -9,14 +8,14 @@ import {ensureMaster} from './linking';
 import {findDevice, getLinkFields, updateDevice} from './projectEdits';
 import {findDeviceConflict, listSlaves} from './topology';
 
-/** @typedef {Object<string, 'project'|'device'>} SyncChoices By differing field. */
+/** @typedef {Object<string, 'project'|'device'>} SyncChoices By field. */
 
 /** @returns {SyncChoices} */
 export const chooseForAll = (fields, source) =>
   Object.fromEntries(fields.map(field => [field, source]));
 
 /** @returns {import('./deviceConfig').Config} */
-export const mergeConfigs = (device, deviceConfig, choices) => {
+const mergeConfigs = (device, deviceConfig, choices) => {
   const projectValues = Object.keys(choices)
     .filter(field => choices[field] === 'project')
     .map(field => [field, device[field]]);
@@ -83,7 +82,7 @@ export const planSync = (projectData, deviceId, lock, choices) => {
   const {deviceInfo, deviceConfig} = lock;
   const device = findDevice(projectData, deviceId);
   const config = mergeConfigs(device, deviceConfig, choices);
-  const requiresWrite = findDifferingFields(config, deviceConfig).length > 0;
+  const requiresWrite = Object.values(choices).includes('project');
   const requiresMaster = config.role === 'slave' && device.role !== 'slave';
   const voltageRange = requiresWrite
     ? deviceInfo

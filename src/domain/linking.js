@@ -1,3 +1,5 @@
+import uuid from 'react-native-uuid';
+
 import {AppError} from './appError';
 import {findDifferingFields, pickConfig} from './deviceConfig';
 import {
@@ -123,6 +125,9 @@ export const linkDevice = (projectData, deviceId, lock) => {
     syncState: deriveSyncState(device, lock),
   });
 };
+
+/** @returns {MasterChoice} For a master that is not in the project yet. */
+export const createMasterChoice = name => ({id: uuid.v4(), name});
 
 /** @param {MasterChoice|null} master */
 export const ensureMaster = (projectData, master) =>

@@ -1,1 +1,9 @@
-export const commissioningScreens = {};
+import CompareScreen from './compare/CompareScreen';
+import RecordsScreen from './records/RecordsScreen';
+import CommissionScreen from './wizard/CommissionScreen';
+
+export const commissioningScreens = {
+  Compare: CompareScreen,
+  Commission: CommissionScreen,
+  Records: RecordsScreen,
+};

@@ -1,0 +1,54 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {selectIsWriting} from '../../../redux/deviceWrite/deviceWriteSlice';
+import LeaveGuard from '../../components/LeaveGuard';
+import DemoteMasterDialog from '../../configure/DemoteMasterDialog';
+import CriticalChangeDialog from '../../configure/write/CriticalChangeDialog';
+import MasterDialog from '../linking/MasterDialog';
+
+/** @param {Object} props.sync From `useSync`. */
+const SyncDialogs = ({sync}) => {
+  const {t} = useTranslation();
+  const isWriting = useSelector(selectIsWriting);
+  const {link, lock, pendingSync, answerQuestion, cancelSync} = sync;
+  const question = pendingSync?.questions[0];
+
+  return (
+    <>
+      {question === 'demoteMaster' && (
+        <DemoteMasterDialog
+          masterName={link.device.name}
+          slaveCount={pendingSync.plan.detachedSlaveCount}
+          onConfirm={answerQuestion}
+          onCancel={cancelSync}
+        />
+      )}
+      {question === 'master' && (
+        <MasterDialog
+          devices={link.projectData.devices}
+          deviceId={link.device.id}
+          nodeAddress={pendingSync.plan.config.nodeAddress}
+          onChoose={master => answerQuestion({master})}
+          onClose={cancelSync}
+        />
+      )}
+      {question === 'criticalChange' && (
+        <CriticalChangeDialog
+          currentConfig={lock.deviceConfig}
+          nextConfig={pendingSync.plan.config}
+          onConfirm={answerQuestion}
+          onCancel={cancelSync}
+        />
+      )}
+      <LeaveGuard
+        isActive={isWriting}
+        title={t('write.leaveWhileWriting.title')}
+        message={t('write.leaveWhileWriting.message')}
+        confirmLabel={t('write.leaveWhileWriting.confirm')}
+      />
+    </>
+  );
+};
+
+export default SyncDialogs;

@@ -1,0 +1,98 @@
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {chooseForAll, planSync} from '../../../domain/configSync';
+import {CONFIG_FIELDS, findDifferingFields} from '../../../domain/deviceConfig';
+import {readLockConfig} from '../../../redux/commissioning/syncThunks';
+import {openTestStep} from '../../../redux/commissioning/wizardThunks';
+import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
+import Card from '../../components/Card';
+import Hero from '../../components/Hero';
+import SectionHeader from '../../components/SectionHeader';
+import WriteFailure from '../../configure/write/WriteFailure';
+import ConfigCard from '../ConfigCard';
+import Introduction from '../Introduction';
+import ChangeList from '../sync/ChangeList';
+import ReadState from '../sync/ReadState';
+import SyncDialogs from '../sync/SyncDialogs';
+import SyncHint from '../sync/SyncHint';
+import {useSync} from '../sync/useSync';
+import {useInitialRequest} from '../useInitialRequest';
+import StepScreen from './StepScreen';
+
+const PROJECT_CHOICES = chooseForAll(CONFIG_FIELDS, 'project');
+
+const ApplyStep = ({link, lock}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const isLinkUp = useSelector(selectIsLinkUp);
+  const readRequest = useInitialRequest(readLockConfig);
+  const sync = useSync(link, lock);
+  const {projectData, device} = sync.link;
+  const {deviceConfig} = sync.lock;
+
+  const continueButton = {
+    label: t('actions.continue'),
+    isDisabled: !readRequest.hasSucceeded,
+    onPress: () => dispatch(openTestStep()),
+  };
+
+  if (!readRequest.hasSucceeded) {
+    return (
+      <StepScreen primaryButton={continueButton}>
+        <ReadState request={readRequest} />
+      </StepScreen>
+    );
+  }
+
+  if (device.syncState === 'synced') {
+    const outcome = sync.applied ? 'written' : 'matches';
+    return (
+      <StepScreen primaryButton={continueButton} scrollRef={sync.scrollRef}>
+        <Card>
+          <Hero
+            icon="check-circle"
+            tone="ok"
+            title={t(`wizard.apply.${outcome}.title`)}
+            message={t(`wizard.apply.${outcome}.message`)}
+          />
+        </Card>
+        <SectionHeader title={t('compare.lockSettings')} />
+        <ConfigCard config={deviceConfig} />
+      </StepScreen>
+    );
+  }
+
+  const plan = planSync(projectData, device.id, sync.lock, PROJECT_CHOICES);
+  const changes = findDifferingFields(device, deviceConfig).map(field => ({
+    field,
+    oldValue: deviceConfig[field],
+    newValue: device[field],
+  }));
+
+  return (
+    <StepScreen
+      scrollRef={sync.scrollRef}
+      footerNote={<SyncHint plan={plan} />}
+      primaryButton={{
+        icon: 'upload',
+        label: t('write.action'),
+        isBusy: sync.isBusy,
+        isDisabled: plan.problem !== null || !isLinkUp,
+        onPress: () => sync.startSync(PROJECT_CHOICES),
+      }}>
+      <WriteFailure result={sync.failure} />
+      <Introduction
+        title={t('wizard.apply.title')}
+        message={t('wizard.apply.message', {name: device.name})}
+      />
+      <ChangeList
+        title={t('wizard.apply.changeCount', {count: changes.length})}
+        changes={changes}
+      />
+      <SyncDialogs sync={sync} />
+    </StepScreen>
+  );
+};
+
+export default ApplyStep;

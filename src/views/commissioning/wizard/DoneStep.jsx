@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+
+import {
+  countSignedOff,
+  deriveDeviceStatuses,
+} from '../../../domain/deviceStatus';
+import {findDevice} from '../../../domain/projectEdits';
+import {selectNextDeviceId} from '../../../redux/commissioning/commissioningSlice';
+import {selectKnownDevices} from '../../../redux/projects/knownDevicesSlice';
+import {selectUnstoredProjectIds} from '../../../redux/projects/projectsSlice';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import Hero from '../../components/Hero';
+import ProgressBar from '../../components/ProgressBar';
+import SectionHeader from '../../components/SectionHeader';
+import DeviceScreen from '../../connection/DeviceScreen';
+import DeviceRow from '../../projects/editor/DeviceRow';
+import ShareReportButton from '../ShareReportButton';
+
+const DoneStep = ({link: {projectData, device}}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {project, devices} = projectData;
+  const statuses = deriveDeviceStatuses(
+    projectData,
+    useSelector(selectKnownDevices),
+  );
+  const nextDevice = findDevice(projectData, useSelector(selectNextDeviceId));
+  const isStored = !useSelector(selectUnstoredProjectIds).includes(project.id);
+  const signedOffCount = countSignedOff(statuses);
+  const progressText = t('projects.signedOffProgress', {
+    signedOffCount,
+    deviceCount: devices.length,
+  });
+
+  const heroProps = isStored
+    ? {
+        icon: 'verified',
+        tone: 'ok',
+        title: t('wizard.done.title', {name: device.name}),
+        message: t('wizard.done.message'),
+      }
+    : {
+        icon: 'sd-card-alert',
+        tone: 'warning',
+        title: t('wizard.done.notStoredTitle'),
+        message: t('wizard.done.notStoredMessage'),
+      };
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="tonal"
+        label={t('actions.done')}
+        onPress={() => navigation.goBack()}
+      />
+      {nextDevice ? (
+        <Button
+          icon="bluetooth"
+          label={t('wizard.done.connectNext')}
+          onPress={() => navigation.popTo('Scan')}
+        />
+      ) : (
+        <ShareReportButton projectId={project.id} />
+      )}
+    </ButtonRow>
+  );
+
+  return (
+    <DeviceScreen title={t('wizard.title')} footer={footer}>
+      <Card>
+        <Hero {...heroProps} />
+      </Card>
+      <SectionHeader title={project.name} />
+      <Card>
+        <AppText variant="bodyStrong">{progressText}</AppText>
+        <ProgressBar
+          label={progressText}
+          share={signedOffCount / devices.length}
+        />
+      </Card>
+      {nextDevice && (
+        <>
+          <SectionHeader
+            title={t('wizard.done.nextDevice')}
+            detail={nextDevice.serial}
+          />
+          <Card isFlush>
+            <DeviceRow device={nextDevice} status={statuses[nextDevice.id]} />
+          </Card>
+        </>
+      )}
+    </DeviceScreen>
+  );
+};
+
+export default DoneStep;
