@@ -134,3 +134,12 @@ export const {
   selectUsage,
   selectHistoryExport,
 } = diagnosticsSlice.selectors;
+
+/** The oldest event has been read. */
+export const selectIsHistoryComplete = state => {
+  const {isLoaded, nextBeforeSeq} = selectHistory(state);
+  return isLoaded && nextBeforeSeq === null;
+};
+
+export const selectIsHistoryEmpty = state =>
+  selectIsHistoryComplete(state) && selectHistory(state).events.length === 0;

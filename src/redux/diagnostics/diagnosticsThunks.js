@@ -26,6 +26,7 @@ import {
   selectHistory,
   selectHistoryExport,
   selectHistoryFilter,
+  selectIsHistoryComplete,
 } from './diagnosticsSlice';
 import {selectCanReadDevice} from './monitorSelectors';
 
@@ -62,8 +63,7 @@ export const loadOlderEvents =
   () =>
   async (dispatch, getState, {session}) => {
     const history = selectHistory(getState());
-    const isAtEnd = history.isLoaded && history.nextBeforeSeq === null;
-    if (history.readId !== null || isAtEnd) {
+    if (history.readId !== null || selectIsHistoryComplete(getState())) {
       return;
     }
     const needsNextPage = await dispatch(

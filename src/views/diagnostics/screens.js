@@ -1,1 +1,3 @@
-export const diagnosticsScreens = {};
+import DiagnosticsScreen from './DiagnosticsScreen';
+
+export const diagnosticsScreens = {Diagnostics: DiagnosticsScreen};

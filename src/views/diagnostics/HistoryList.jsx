@@ -1,0 +1,66 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {sizes, spacing} from '../../assets/theme';
+import {markDayBoundaries} from '../../domain/events';
+import {selectHistory} from '../../redux/diagnostics/diagnosticsSlice';
+import {loadOlderEvents} from '../../redux/diagnostics/diagnosticsThunks';
+import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
+import EventDialog from './EventDialog';
+import HistoryFooter from './HistoryFooter';
+import HistoryRow from './HistoryRow';
+import OutdatedNotice from './OutdatedNotice';
+
+// A new event comes into view at the top, and moves nothing further down.
+const SCROLL_ANCHORING = {autoscrollToTopThreshold: sizes.listRow};
+
+const getRowKey = row => String(row.event.seq);
+const getRowType = row => (row.isFirstOfDay ? 'withHeader' : 'plain');
+
+const HistoryList = ({events}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const canReadDevice = useSelector(selectCanReadDevice);
+  const hasFailed = useSelector(state => selectHistory(state).error !== null);
+  const [openSeq, setOpenSeq] = useState(null);
+  const rows = useMemo(() => markDayBoundaries(events), [events]);
+  const openEvent = events.find(event => event.seq === openSeq);
+
+  const renderRow = useCallback(
+    ({item}) => <HistoryRow {...item} onOpen={setOpenSeq} />,
+    [],
+  );
+
+  // A failed page waits for "Try again", so that its message stays in view.
+  const handleEndReached = () => !hasFailed && dispatch(loadOlderEvents());
+
+  return (
+    <>
+      <FlashList
+        aria-label={t('diagnostics.history.listLabel')}
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={getRowKey}
+        getItemType={getRowType}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onEndReached={handleEndReached}
+        onEndReachedThreshold={1}
+        ListHeaderComponent={canReadDevice ? null : OutdatedNotice}
+        ListFooterComponent={<HistoryFooter eventCount={events.length} />}
+        contentContainerStyle={styles.content}
+      />
+      {openEvent && (
+        <EventDialog event={openEvent} onClose={() => setOpenSeq(null)} />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: spacing.lg},
+});
+
+export default HistoryList;

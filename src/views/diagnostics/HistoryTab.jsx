@@ -1,0 +1,84 @@
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {filterEvents} from '../../domain/events';
+import {
+  readCancelled,
+  selectHistory,
+  selectHistoryFilter,
+  selectIsHistoryComplete,
+} from '../../redux/diagnostics/diagnosticsSlice';
+import {
+  changeHistoryFilter,
+  loadOlderEvents,
+  reloadHistory,
+} from '../../redux/diagnostics/diagnosticsThunks';
+import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
+import Button from '../components/Button';
+import EmptyState from '../components/EmptyState';
+import HistoryList from './HistoryList';
+import SeverityFilter from './SeverityFilter';
+import TabContent from './TabContent';
+import UnreadState from './UnreadState';
+
+const HistoryTab = () => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const {events, error} = useSelector(selectHistory);
+  const isComplete = useSelector(selectIsHistoryComplete);
+  const filter = useSelector(selectHistoryFilter);
+  const canReadDevice = useSelector(selectCanReadDevice);
+  const matchingEvents = useMemo(
+    () => filterEvents(events, filter),
+    [events, filter],
+  );
+
+  // Runs again after a reconnect, because events may have been missed.
+  useEffect(() => {
+    if (canReadDevice) {
+      dispatch(reloadHistory());
+      return () => {
+        dispatch(readCancelled('history'));
+      };
+    }
+  }, [canReadDevice, dispatch]);
+
+  const handleFilterChange = value => dispatch(changeHistoryFilter(value));
+
+  const renderEmptyList = () =>
+    isComplete && canReadDevice ? (
+      <EmptyState
+        icon="history"
+        title={t(`diagnostics.history.empty.${filter}`)}
+        message={t('diagnostics.history.emptyMessage')}>
+        {filter !== 'all' && (
+          <Button
+            variant="tonal"
+            label={t('diagnostics.history.showAll')}
+            onPress={() => handleFilterChange('all')}
+          />
+        )}
+      </EmptyState>
+    ) : (
+      <UnreadState
+        error={error}
+        loadingLabel={t('diagnostics.history.loading')}
+        onRetry={() => dispatch(loadOlderEvents())}
+      />
+    );
+
+  return (
+    <>
+      <SeverityFilter value={filter} onChange={handleFilterChange} />
+      {matchingEvents.length > 0 ? (
+        // The key starts each filter's list at the top.
+        <HistoryList key={filter} events={matchingEvents} />
+      ) : (
+        <TabContent>{renderEmptyList()}</TabContent>
+      )}
+    </>
+  );
+};
+
+export default HistoryTab;
