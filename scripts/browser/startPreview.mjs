@@ -14,7 +14,7 @@ const ACTION_TIMEOUT_MS = 30000;
 
 export const PHONE_VIEWPORT = {width: 390, height: 844};
 
-const findChromium = () => {
+export const findChromium = () => {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     process.env.PATH.split(path.delimiter)
@@ -61,7 +61,13 @@ export const startPreview = async () => {
     }
     const app = createAppDriver(await context.newPage());
     await app.page.goto(server.resolvedUrls.local[0], {timeout: 120000});
-    await app.page.getByRole('heading').first().waitFor();
+    try {
+      await app.page.locator('#phone').getByRole('heading').first().waitFor();
+    } catch (cause) {
+      throw new Error(`app did not start: consoleErrors=${app.consoleErrors}`, {
+        cause,
+      });
+    }
     return app;
   };
 
