@@ -5,6 +5,8 @@ import {fileURLToPath} from 'node:url';
 
 import {chromium} from 'playwright-core';
 
+import {findChromium} from '../browser/startPreview.mjs';
+
 const resolvePath = relativePath =>
   fileURLToPath(new URL(relativePath, import.meta.url));
 
@@ -129,7 +131,7 @@ const writeIosIcons = async page => {
   }
 };
 
-const browser = await chromium.launch({executablePath: '/usr/bin/chromium'});
+const browser = await chromium.launch({executablePath: findChromium()});
 try {
   const page = await browser.newPage();
   await page.setContent(await readFile(resolvePath('appIcon.svg'), 'utf8'));
