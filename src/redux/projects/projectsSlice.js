@@ -62,6 +62,7 @@ export const projectsSlice = createSlice({
     /** @returns {import('../../domain/projectSchema').ProjectData|undefined} */
     selectProject: (state, projectId) => state.byId[projectId],
     selectUnreadableProjects: state => state.unreadableProjects,
+    selectUnstoredProjectIds: state => state.unstoredIds,
   },
 });
 
@@ -79,6 +80,7 @@ export const {
   selectProjectsById,
   selectProject,
   selectUnreadableProjects,
+  selectUnstoredProjectIds,
 } = projectsSlice.selectors;
 
 /** Every ProjectData, most recently modified first. */
@@ -91,7 +93,7 @@ export const selectProjects = createSelector([selectProjectsById], byId =>
 );
 
 export const selectUnstoredProjects = createSelector(
-  [selectProjectsById, state => projectsSlice.selectSlice(state).unstoredIds],
+  [selectProjectsById, selectUnstoredProjectIds],
   (byId, unstoredIds) => unstoredIds.map(id => byId[id]),
 );
 
