@@ -8,7 +8,9 @@ import {readFile} from 'node:fs/promises';
  */
 export const createAppDriver = page => {
   const consoleErrors = [];
-  page.on('pageerror', error => consoleErrors.push(error.stack));
+  page.on('pageerror', error =>
+    consoleErrors.push(error.stack || error.message),
+  );
   page.on('console', message => {
     if (message.type() === 'error') {
       consoleErrors.push(message.text());
