@@ -34,6 +34,7 @@ const INITIAL_WIZARD = {
   testedLock: null,
   /** @type {'interrupted'|'settingsChanged'|'firmwareChanged'|null} */
   restartReason: null,
+  isSigning: false,
 };
 
 const initialState = {
@@ -83,9 +84,18 @@ export const commissioningSlice = createSlice({
     testVoided: (state, {payload: restartReason}) => {
       voidTest(state, restartReason);
     },
+    signingStarted: ({wizard}) => {
+      wizard.isSigning = true;
+    },
+    signingEnded: ({wizard}) => {
+      wizard.isSigning = false;
+    },
     deviceSignedOff: (state, {payload: {nextDeviceId}}) => {
-      state.wizard = {...INITIAL_WIZARD, step: 'done'};
       state.nextDeviceId = nextDeviceId;
+      // The wizard can have been closed while the record was being stored.
+      if (state.wizard.isSigning) {
+        state.wizard = {...INITIAL_WIZARD, step: 'done'};
+      }
     },
   },
   extraReducers: builder => {
@@ -142,6 +152,7 @@ export const commissioningSlice = createSlice({
     selectWizardStep: state => state.wizard.step,
     selectTest: state => state.wizard.test,
     selectRestartReason: state => state.wizard.restartReason,
+    selectIsSigning: state => state.wizard.isSigning,
     selectPassedStepCount: state => state.wizard.test?.passTimes.length ?? 0,
     selectHasTestPassed: ({wizard}) =>
       wizard.test !== null && hasTestPassed(wizard.test),
@@ -155,6 +166,8 @@ export const {
   wizardStepOpened,
   testStarted,
   testVoided,
+  signingStarted,
+  signingEnded,
   deviceSignedOff,
 } = commissioningSlice.actions;
 
@@ -165,6 +178,7 @@ export const {
   selectWizardStep,
   selectTest,
   selectRestartReason,
+  selectIsSigning,
   selectPassedStepCount,
   selectHasTestPassed,
 } = commissioningSlice.selectors;

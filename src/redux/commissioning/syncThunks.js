@@ -94,7 +94,7 @@ export const applySync =
       readBack = writeResult.readBack;
     }
 
-    const {error} = await dispatch(
+    const saveResult = await dispatch(
       saveProject(
         adoptLockConfig(
           selectProject(getState(), projectId),
@@ -108,6 +108,6 @@ export const applySync =
       status: 'applied',
       changes: listChanges(device, request, readBack),
       wasWritten: plan.requiresWrite,
-      saveError: error ?? null,
+      saveError: saveResult.error ?? null,
     };
   };

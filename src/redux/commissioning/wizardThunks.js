@@ -15,7 +15,10 @@ import {
   selectActiveLink,
   selectConnectedLock,
   selectHasTestPassed,
+  selectIsSigning,
   selectTest,
+  signingEnded,
+  signingStarted,
   testStarted,
   testVoided,
   wizardStepOpened,
@@ -75,6 +78,10 @@ const storeRecord = fields => async (dispatch, getState) => {
 export const signOffDevice =
   fields =>
   async (dispatch, getState, {session}) => {
+    if (selectIsSigning(getState())) {
+      return null;
+    }
+    dispatch(signingStarted());
     try {
       // The slice voids the test when either read shows a change.
       await session.request('readDeviceInfo');
@@ -92,5 +99,7 @@ export const signOffDevice =
       return null;
     } catch (error) {
       return serializeError(error);
+    } finally {
+      dispatch(signingEnded());
     }
   };

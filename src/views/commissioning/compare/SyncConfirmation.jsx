@@ -1,18 +1,17 @@
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
-import {selectUnstoredProjectIds} from '../../../redux/projects/projectsSlice';
 import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
 import Hero from '../../components/Hero';
 import ChangeList from '../sync/ChangeList';
+import {useIsProjectStored} from '../useIsProjectStored';
 
 /** @param {import('../../../redux/commissioning/syncThunks').AppliedSync} props.applied */
 const SyncConfirmation = ({applied, projectId}) => {
   const {t} = useTranslation();
-  const unstoredIds = useSelector(selectUnstoredProjectIds);
+  const isStored = useIsProjectStored(projectId);
   const {changes, wasWritten, saveError} = applied;
-  const isSaved = saveError === null && !unstoredIds.includes(projectId);
+  const isSaved = saveError === null && isStored;
   const listChanges = source =>
     changes.filter(change => change.source === source);
 

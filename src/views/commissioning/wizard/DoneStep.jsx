@@ -9,7 +9,6 @@ import {
 import {findDevice} from '../../../domain/projectEdits';
 import {selectNextDeviceId} from '../../../redux/commissioning/commissioningSlice';
 import {selectKnownDevices} from '../../../redux/projects/knownDevicesSlice';
-import {selectUnstoredProjectIds} from '../../../redux/projects/projectsSlice';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
@@ -20,6 +19,7 @@ import SectionHeader from '../../components/SectionHeader';
 import DeviceScreen from '../../connection/DeviceScreen';
 import DeviceRow from '../../projects/editor/DeviceRow';
 import ShareReportButton from '../ShareReportButton';
+import {useIsProjectStored} from '../useIsProjectStored';
 
 const DoneStep = ({link: {projectData, device}}) => {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ const DoneStep = ({link: {projectData, device}}) => {
     useSelector(selectKnownDevices),
   );
   const nextDevice = findDevice(projectData, useSelector(selectNextDeviceId));
-  const isStored = !useSelector(selectUnstoredProjectIds).includes(project.id);
+  const isStored = useIsProjectStored(project.id);
   const signedOffCount = countSignedOff(statuses);
   const progressText = t('projects.signedOffProgress', {
     signedOffCount,

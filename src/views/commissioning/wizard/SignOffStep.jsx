@@ -1,8 +1,8 @@
 import {useState} from 'react';
-import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {selectIsSigning} from '../../../redux/commissioning/commissioningSlice';
 import {signOffDevice} from '../../../redux/commissioning/wizardThunks';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Card from '../../components/Card';
@@ -18,7 +18,7 @@ const SignOffStep = ({form: {control, handleSubmit}, lock}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isLinkUp = useSelector(selectIsLinkUp);
-  const {isSubmitting} = useFormState({control});
+  const isSigning = useSelector(selectIsSigning);
   const [error, setError] = useState(null);
   const {deviceInfo, deviceConfig} = lock;
 
@@ -39,7 +39,7 @@ const SignOffStep = ({form: {control, handleSubmit}, lock}) => {
       }
       primaryButton={{
         label: t('wizard.signOff.submit'),
-        isBusy: isSubmitting,
+        isBusy: isSigning,
         isDisabled: !isLinkUp,
         onPress: submitForm,
       }}>
