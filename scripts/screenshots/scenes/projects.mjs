@@ -146,6 +146,7 @@ export const scenes = {
       await keyValueStore.setItem(`project:${id}`, '{"schemaVersion": 1, "pro');
     });
     await app.page.reload();
+    await app.page.addStyleTag({content: '#simulator {display: none}'});
     await app.waitForText(/^Cannot be opened/);
     await capture('unreadable');
     await app.press(/^Line 3/);

@@ -6,7 +6,12 @@ import Divider from '../../components/Divider';
 
 /** One row of a virtualized list whose rows together look like one ListCard. */
 const CardSegment = ({isFirst, isLast, children}) => (
-  <View style={[styles.clip, isFirst && styles.first, isLast && styles.last]}>
+  <View
+    style={[
+      styles.clip,
+      isFirst && styles.first,
+      isLast ? styles.last : styles.overlapping,
+    ]}>
     <Card
       isFlush
       style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
@@ -21,6 +26,8 @@ const styles = StyleSheet.create({
   clip: {overflow: 'hidden', paddingHorizontal: spacing.lg},
   first: {paddingTop: spacing.xs},
   last: {paddingBottom: spacing.xs},
+  // FlashList places rows to within a pixel, which would show as a gap.
+  overlapping: {marginBottom: -1, paddingBottom: 1},
   joinedAbove: {marginTop: -radii.card, paddingTop: radii.card},
   joinedBelow: {marginBottom: -radii.card, paddingBottom: radii.card},
 });

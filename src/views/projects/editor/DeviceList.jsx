@@ -22,7 +22,7 @@ import DeviceMenuDialogs from './DeviceMenuDialogs';
 import DeviceRow from './DeviceRow';
 import ReorderButtons from './ReorderButtons';
 
-// A longer list gets a search field, and "Add device" moves to its top.
+// A longer list gets a search field, and what follows the list moves above it.
 const MAX_SHORT_LIST_LENGTH = 20;
 
 const filterDevices = (devices, query) => {
@@ -32,8 +32,8 @@ const filterDevices = (devices, query) => {
   );
 };
 
-/** The draft's devices. The children scroll with them, above the list. */
-const DeviceList = ({listRef, devices, onAdd, onEdit, children}) => {
+/** The draft's devices. `header` and `footer` scroll with them. */
+const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const statuses = useSelector(selectDraftDeviceStatuses);
@@ -105,7 +105,8 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, children}) => {
         ListHeaderComponent={
           <>
             <View style={styles.header}>
-              {children}
+              {header}
+              {isLong && footer}
               <SectionHeader
                 title={t('projects.editor.devices')}
                 action={devices.length > 1 ? reorderAction : undefined}
@@ -132,7 +133,14 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, children}) => {
             </AppText>
           </CardSegment>
         }
-        ListFooterComponent={isLong ? null : addRow}
+        ListFooterComponent={
+          isLong ? null : (
+            <>
+              {addRow}
+              <View style={styles.footer}>{footer}</View>
+            </>
+          )
+        }
         // Anchoring to the first visible row would scroll the list when it moves.
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
@@ -156,6 +164,11 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
+  },
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
   emptyText: {padding: spacing.lg},
 });

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {spacing} from '../../../assets/theme';
+import {sizes, spacing} from '../../../assets/theme';
 import {getValidationParams} from '../../../domain/limits';
 import AppText from '../../components/AppText';
-import ListRow from '../../components/ListRow';
+import Touchable from '../../components/Touchable';
 import DeviceAvatar from '../DeviceAvatar';
 import DeviceStatusChip from '../DeviceStatusChip';
 
@@ -30,37 +30,58 @@ const DeviceRow = ({device, masterName, status, error, control, onPress}) => {
     .filter(Boolean)
     .join(', ');
 
+  const Content = onPress ? Touchable : View;
+
+  // Not a ListRow: the chip moves under a name that leaves it no room.
   return (
-    <ListRow
-      leading={<DeviceAvatar device={device} tone={error && 'fault'} />}
-      title={device.name}
-      accessibleLabel={accessibleLabel}
-      control={control}
-      onPress={onPress}>
-      <View style={styles.details}>
-        <AppText variant="secondary" tone="neutral" style={styles.role}>
-          {roleText}
-        </AppText>
-        {status && <DeviceStatusChip status={status} />}
-      </View>
-      {error && (
-        <AppText variant="secondary" tone="fault">
-          {errorText}
-        </AppText>
-      )}
-    </ListRow>
+    <View style={styles.row}>
+      <Content
+        accessible
+        aria-label={accessibleLabel}
+        onPress={onPress}
+        style={styles.content}>
+        <DeviceAvatar device={device} tone={error && 'fault'} />
+        <View style={styles.details}>
+          <View style={styles.texts}>
+            <AppText variant="bodyStrong">{device.name}</AppText>
+            <AppText variant="secondary" tone="neutral">
+              {roleText}
+            </AppText>
+          </View>
+          {status && <DeviceStatusChip status={status} />}
+          {error && (
+            <AppText variant="secondary" tone="fault" style={styles.error}>
+              {errorText}
+            </AppText>
+          )}
+        </View>
+      </Content>
+      {control}
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listRow,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   details: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
-  role: {maxWidth: '100%'},
+  texts: {flexGrow: 1, maxWidth: '100%'},
+  error: {width: '100%'},
 });
 
 export default DeviceRow;

@@ -13,17 +13,14 @@ import {
 } from '../../../redux/projects/draftSlice';
 import {editDraft, saveDraft} from '../../../redux/projects/draftThunks';
 import {selectProject} from '../../../redux/projects/projectsSlice';
-import Card from '../../components/Card';
 import ErrorDialog from '../../components/ErrorDialog';
-import Icon from '../../components/Icon';
-import IconCircle from '../../components/IconCircle';
 import LeaveGuard from '../../components/LeaveGuard';
-import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import {useThunkError} from '../useThunkError';
 import DeviceList from './DeviceList';
 import ProjectDetailsCard from './ProjectDetailsCard';
 import ProjectEditorFooter from './ProjectEditorFooter';
+import RecordsCard from './RecordsCard';
 import ShareMenu from './ShareMenu';
 
 const ProjectEditor = ({draft}) => {
@@ -109,28 +106,25 @@ const ProjectEditor = ({draft}) => {
         listRef={listRef}
         devices={devices}
         onAdd={() => openDraftScreen('PlannedConfigure')}
-        onEdit={deviceId => openDraftScreen('PlannedConfigure', {deviceId})}>
-        <ProjectDetailsCard
-          project={project}
-          isNew={isNew}
-          isSubmitted={isSubmitted}
-        />
-        {!isNew && (
-          <Card isFlush>
-            <ListRow
-              leading={<IconCircle icon="assignment-turned-in" />}
-              title={t('projects.editor.records')}
-              subtitle={t('projects.recordCount', {
-                count: commissioning.length,
-              })}
-              trailing={<Icon name="chevron-right" />}
+        onEdit={deviceId => openDraftScreen('PlannedConfigure', {deviceId})}
+        header={
+          <ProjectDetailsCard
+            project={project}
+            isNew={isNew}
+            isSubmitted={isSubmitted}
+          />
+        }
+        footer={
+          !isNew && (
+            <RecordsCard
+              recordCount={commissioning.length}
               onPress={() =>
                 navigation.navigate('Records', {projectId: project.id})
               }
             />
-          </Card>
-        )}
-      </DeviceList>
+          )
+        }
+      />
       {isShareMenuOpen && (
         <ShareMenu
           projectId={project.id}

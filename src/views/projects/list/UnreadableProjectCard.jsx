@@ -7,14 +7,17 @@ import Icon from '../../components/Icon';
 import IconCircle from '../../components/IconCircle';
 import ListRow from '../../components/ListRow';
 
-const UnreadableProjectCard = ({name, reason, onPress}) => {
+const UnreadableProjectCard = ({
+  unreadableProject: {name, reason},
+  onPress,
+}) => {
   const {t} = useTranslation();
 
   return (
     <Card isFlush style={styles.card}>
       <ListRow
         leading={<IconCircle icon="folder-off" tone="fault" />}
-        title={name}
+        title={name ?? t('projects.unreadable.unknownName')}
         subtitle={t(`projects.unreadable.reasons.${reason}`)}
         trailing={<Icon name="more-vert" />}
         onPress={onPress}
