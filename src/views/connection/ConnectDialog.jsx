@@ -44,11 +44,7 @@ const ConnectDialog = ({prompt, onConnected}) => {
     setIsPinIncomplete(false);
   };
 
-  const handleSubmit = async () => {
-    if (!isValidPin(pin)) {
-      setIsPinIncomplete(true);
-      return;
-    }
+  const connect = async () => {
     const failure = await dispatch(submitPin(pin));
     if (failure === null) {
       onConnected?.();
@@ -57,10 +53,18 @@ const ConnectDialog = ({prompt, onConnected}) => {
     }
   };
 
+  const handleSubmit = () => {
+    if (isValidPin(pin)) {
+      connect();
+    } else {
+      setIsPinIncomplete(true);
+    }
+  };
+
   // Without a typed PIN, the failure came from an automatic reconnect.
   const handleRetry = () => {
     if (pin) {
-      handleSubmit();
+      connect();
     } else {
       handleClose();
       dispatch(reconnectDevice());
