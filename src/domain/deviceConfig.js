@@ -67,7 +67,7 @@ export const findDifferingFields = (first, second) =>
       !isFieldEqual(field, first[field], second[field]),
   );
 
-export const nodeAddressSchema = z
+const nodeAddressSchema = z
   .int('validation.nodeAddressRange')
   .min(LIMITS.minNodeAddress)
   .max(LIMITS.maxNodeAddress);
