@@ -25,7 +25,7 @@ const RUNNING_PHASES = ['transferring', 'verifying', 'rebooting'];
 export const firmwareJobSchema = z.object({
   id: z.string(),
   serial: z.string(),
-  deviceName: z.string().nullable(),
+  deviceName: z.string(),
   fromVersion: z.string(),
   fromSha256: z.string(),
   fromSlot: z.enum(SLOTS),
@@ -104,3 +104,28 @@ export const restoreJob = job =>
   job.phase === 'rebooting'
     ? failJob(job, {code: RESULT_UNKNOWN_CODE, params: {}})
     : job;
+
+/**
+ * @typedef {Object} UpdateProgress
+ * @property {'transferring'|'verifying'|'rebooting'} phase
+ * @property {'preparing'|'sending'|'verifying'|'paused'|'restarting'|'selfTest'} activity
+ * @property {number} storedByteCount Acknowledged by the device.
+ * @property {number|null} bytesPerSecond
+ * @property {number} retransmissionCount
+ * @property {number|null} deadlineAt When a pause ends the job.
+ * @property {{offset: number, lostByteCount: number}|null} resume The latest
+ *   Start that continued a transfer. `lostByteCount` is what the device had
+ *   acknowledged and no longer holds.
+ */
+
+/** @returns {UpdateProgress} */
+export const createInitialProgress = ({phase, progress, imageSize}) => ({
+  phase,
+  activity: phase === 'rebooting' ? 'selfTest' : 'preparing',
+  // A continued job starts with what the interrupted one left on the device.
+  storedByteCount: Math.ceil((progress * imageSize) / 100),
+  bytesPerSecond: null,
+  retransmissionCount: 0,
+  deadlineAt: null,
+  resume: null,
+});

@@ -34,7 +34,6 @@ export const waitForBootOutcome = async (
     reporter.reportActivity({
       phase: 'rebooting',
       activity: canPoll ? 'selfTest' : 'restarting',
-      deadlineAt: deadline.deadlineAt,
     });
     await waitForRetry(
       canPoll ? POLL_INTERVAL_MS : RECONNECT_INTERVAL_MS,

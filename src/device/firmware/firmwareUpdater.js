@@ -5,7 +5,6 @@ import {createLinkRecovery} from './linkRecovery';
 import {createProgressReporter} from './progressReporter';
 import {isLinkError, toUpdateError} from './updateErrors';
 import {
-  requestPriority,
   requestReboot,
   startTransfer,
   transferImage,
@@ -51,10 +50,7 @@ export const createFirmwareUpdater = ({session}) => {
   let stagedPackage = null;
 
   const runJob = async (job, onProgress, runSteps) => {
-    const reporter = createProgressReporter(
-      onProgress,
-      Math.ceil((job.progress * job.imageSize) / 100),
-    );
+    const reporter = createProgressReporter(job, onProgress);
     session.beginUpdate();
     const recovery = createLinkRecovery({session, reporter});
     try {
@@ -64,7 +60,7 @@ export const createFirmwareUpdater = ({session}) => {
       }
     } finally {
       recovery.dispose();
-      requestPriority(session, 'balanced');
+      session.setConnectionPriority('balanced');
       session.endUpdate();
     }
   };
@@ -73,7 +69,7 @@ export const createFirmwareUpdater = ({session}) => {
    * Resolves only when the lock runs the job's image and has confirmed it.
    *
    * @param {import('../../domain/firmwareJob').FirmwareJob} job
-   * @param {(progress: import('./progressReporter').UpdateProgress) => void} onProgress
+   * @param {(progress: import('../../domain/firmwareJob').UpdateProgress) => void} onProgress
    */
   const installPackage = async (job, onProgress) => {
     const serial = session.getDeviceInfo()?.serial ?? null;

@@ -1,36 +1,16 @@
+import {createInitialProgress} from '../../domain/firmwareJob';
+
 const REPORT_INTERVAL_MS = 200;
 const SPEED_WINDOW_MS = 5000;
 const MIN_SPEED_WINDOW_MS = 500;
 
 /**
- * @typedef {Object} UpdateProgress
- * @property {'transferring'|'verifying'|'rebooting'} phase
- * @property {'preparing'|'sending'|'verifying'|'paused'|'restarting'|'selfTest'} activity
- * @property {number} storedByteCount Acknowledged by the device.
- * @property {number|null} bytesPerSecond
- * @property {number} retransmissionCount
- * @property {number|null} deadlineAt When the pause or the wait for the result ends.
- * @property {{offset: number, lostByteCount: number}|null} resume The latest
- *   Start that continued a transfer. `lostByteCount` is what the device had
- *   acknowledged and no longer holds.
- */
-
-/**
  * Reports each change of activity at once, and coalesces byte counts.
  *
- * @param {(progress: UpdateProgress) => void} onProgress
- * @param {number} initialByteCount What an earlier job left on the device.
+ * @param {(progress: import('../../domain/firmwareJob').UpdateProgress) => void} onProgress
  */
-export const createProgressReporter = (onProgress, initialByteCount) => {
-  const progress = {
-    phase: 'transferring',
-    activity: 'preparing',
-    storedByteCount: initialByteCount,
-    bytesPerSecond: null,
-    retransmissionCount: 0,
-    deadlineAt: null,
-    resume: null,
-  };
+export const createProgressReporter = (job, onProgress) => {
+  const progress = createInitialProgress(job);
   let samples = [];
   let reportedAt = 0;
 

@@ -51,13 +51,9 @@ const assertUsableTransfer = (transfer, imageSize) => {
   }
 };
 
-/** A refused priority only makes the transfer slower. */
-export const requestPriority = (session, priority) =>
-  session.setConnectionPriority(priority).catch(() => {});
-
 export const startTransfer = async ({session, job, reporter, recovery}) => {
   reporter.reportActivity({phase: 'transferring', activity: 'preparing'});
-  await requestPriority(session, 'high');
+  await session.setConnectionPriority('high');
   await recovery.runBeforeExpiry(() => waitUntilBooted(session));
   const transfer = await recovery.runStart(() =>
     session.request('startFirmwareTransfer', {

@@ -4,6 +4,7 @@ import {
   RESUME_WINDOW_MS,
   completeJob,
   computeProgress,
+  createInitialProgress,
   failJob,
   isJobRunning,
   isResultUnknown,
@@ -18,7 +19,7 @@ import {localDataCleared} from '../localDataCleared';
 const initialState = {
   /** @type {import('../../domain/firmwareJob').FirmwareJob|null} null is the phase `idle`. */
   job: null,
-  /** @type {import('../../device/firmware/progressReporter').UpdateProgress|null} */
+  /** @type {import('../../domain/firmwareJob').UpdateProgress|null} */
   updateProgress: null,
   /** By serial: jobs that were interrupted or whose result is unknown. */
   unresolvedJobs: {},
@@ -59,6 +60,7 @@ export const firmwareSlice = createSlice({
     },
     jobStarted: (state, {payload: job}) => {
       state.job = job;
+      state.updateProgress = createInitialProgress(job);
       delete state.unresolvedJobs[job.serial];
     },
     progressReported: (state, {payload: {progress, reportedAt}}) => {

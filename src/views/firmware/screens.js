@@ -1,1 +1,3 @@
-export const firmwareScreens = {};
+import FirmwareUpdateScreen from './FirmwareUpdateScreen';
+
+export const firmwareScreens = {FirmwareUpdate: FirmwareUpdateScreen};

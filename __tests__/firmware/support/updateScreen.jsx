@@ -1,0 +1,46 @@
+import {screen} from '@testing-library/react-native';
+
+import {buildFirmwarePackage} from '../../../dev/samplePackages';
+import {STANDALONE_SERIAL} from '../../../dev/simulator/sampleSite';
+import {selectFirmwareJob} from '../../../src/redux/firmware/firmwareSlice';
+import {
+  connectToLock,
+  press,
+  renderApp,
+  waitUntil,
+} from '../../support/renderApp';
+
+export const buildPackage = options =>
+  buildFirmwarePackage({imageSize: 128 * 1024, ...options});
+
+export const getShownProgress = () =>
+  screen.queryByRole('progressbar', {name: /Update progress/})?.props[
+    'aria-valuenow'
+  ];
+
+/** Renders the app and opens Firmware update for a lock in standby on 2.3.1. */
+export const openUpdateScreen = async () => {
+  const app = await renderApp();
+  const lock = app.site.getLock(STANDALONE_SERIAL);
+  await connectToLock(lock);
+  await press(/^Firmware update/);
+
+  const getJob = () => selectFirmwareJob(app.store.getState());
+
+  const choose = (file = buildPackage()) => {
+    app.adapters.files.queuePickedFile(file);
+    return press('Choose package');
+  };
+
+  return {
+    ...app,
+    lock,
+    getJob,
+    choose,
+    install: async file => {
+      await choose(file);
+      await press('Install');
+    },
+    waitForPercent: percent => waitUntil(() => getJob().progress >= percent),
+  };
+};

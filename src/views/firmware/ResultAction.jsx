@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useDispatch, useSelector} from 'react-redux';
+
+import {getRecoveryAction} from '../../domain/firmwareRules';
+import {selectIsLinkUp} from '../../redux/connection/connectionSlice';
+import {repeatJob} from '../../redux/firmware/jobThunks';
+import {choosePackage} from '../../redux/firmware/packageThunks';
+import Button from '../components/Button';
+import ConnectButton from './ConnectButton';
+
+/** The one step that follows from a job's result. */
+const ResultAction = ({job}) => {
+  const {t} = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isLinkUp = useSelector(selectIsLinkUp);
+
+  if (job.phase === 'done') {
+    return <Button label={t('actions.done')} onPress={navigation.goBack} />;
+  }
+  const action = getRecoveryAction(job);
+  if (action === 'connect' || !isLinkUp) {
+    return <ConnectButton />;
+  }
+  return action === 'retry' ? (
+    <Button
+      icon="refresh"
+      label={t('actions.retry')}
+      onPress={() => dispatch(repeatJob(job))}
+    />
+  ) : (
+    <Button
+      icon="folder-open"
+      label={t('firmware.actions.chooseAnother')}
+      onPress={() => dispatch(choosePackage())}
+    />
+  );
+};
+
+export default ResultAction;
