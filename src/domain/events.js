@@ -23,7 +23,7 @@ export const getEventTitle = ({code, text}, translate) => {
   if (isCatalogueCode(code)) {
     return translate(`eventCatalogue.${code}.text`);
   }
-  return text.trim() || translate('eventCatalogue.unknown.text');
+  return text.trim() ? text : translate('eventCatalogue.unknown.text');
 };
 
 export const getSuggestedAction = ({code}, translate) =>

@@ -20,7 +20,7 @@ const EventDialog = ({event, onClose}) => {
   const title = getEventTitle(event, t);
   const faultState = getFaultState(event);
   const appearance = SEVERITY_APPEARANCE[severity];
-  const hasOwnText = text.trim() !== '' && text.trim() !== title;
+  const hasOwnText = text.trim() !== '' && text !== title;
 
   return (
     <InfoDialog

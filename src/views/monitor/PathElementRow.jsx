@@ -5,29 +5,37 @@ import {useSelector} from 'react-redux';
 import {spacing} from '../../assets/theme';
 import {getInputInterruption, getPathState} from '../../domain/electricalPath';
 import {selectLiveTelemetry} from '../../redux/connection/telemetrySlice';
-import {
-  selectLiveValue,
-  selectRoundedVoltage,
-} from '../../redux/diagnostics/monitorSelectors';
+import {selectRoundedVoltage} from '../../redux/diagnostics/monitorSelectors';
 import AppText from '../components/AppText';
 import Chip from '../components/Chip';
 import IconCircle from '../components/IconCircle';
 import {useFormatters} from '../hooks/useFormatters';
 import PathConnector from './PathConnector';
+import {NO_DATA_APPEARANCE} from './stateAppearance';
 
 const ELEMENT_ICONS = {
   supply: 'bolt',
   safetyInput: 'input',
   controller: 'memory',
   safetyOutput: 'output',
-  magnet: 'lock-open',
 };
 
 const PATH_STATE_APPEARANCE = {
   conducting: {icon: 'check', tone: 'ok'},
   open: {icon: 'link-off', tone: 'neutral'},
   fault: {icon: 'error', tone: 'fault'},
-  noData: {icon: 'question-mark', tone: 'neutral'},
+  noData: NO_DATA_APPEARANCE,
+};
+
+// The padlock shows a state, so it must not appear open without data.
+const getElementIcon = (sample, element) => {
+  if (element !== 'magnet') {
+    return ELEMENT_ICONS[element];
+  }
+  if (sample === null) {
+    return NO_DATA_APPEARANCE.icon;
+  }
+  return sample.magnet === 'locked' ? 'lock' : 'lock-open';
 };
 
 /** The translation key of the line under an element other than the supply. */
@@ -35,6 +43,9 @@ const getDetailKey = (sample, element) => {
   const pathState = getPathState(sample, element);
   if (pathState === 'noData' || element === 'supply') {
     return null;
+  }
+  if (element === 'magnet' && sample.magnet === 'fault') {
+    return 'monitor.path.lockingFault';
   }
   if (element === 'safetyOutput' || element === 'magnet') {
     return `values.${element}.${sample[element]}`;
@@ -63,9 +74,8 @@ const PathElementRow = ({element, isLast}) => {
   const voltageV = useSelector(state =>
     element === 'supply' ? selectRoundedVoltage(state) : null,
   );
-  const isLockedMagnet = useSelector(
-    state =>
-      element === 'magnet' && selectLiveValue(state, 'magnet') === 'locked',
+  const elementIcon = useSelector(state =>
+    getElementIcon(selectLiveTelemetry(state), element),
   );
 
   const name = t(`monitor.path.elements.${element}`);
@@ -80,10 +90,7 @@ const PathElementRow = ({element, isLast}) => {
       aria-label={`${name}: ${stateLabel}${detail ? `, ${detail}` : ''}`}
       style={styles.row}>
       <View style={styles.rail}>
-        <IconCircle
-          icon={isLockedMagnet ? 'lock' : ELEMENT_ICONS[element]}
-          tone={tone}
-        />
+        <IconCircle icon={elementIcon} tone={tone} />
         {!isLast && <PathConnector isConducting={pathState === 'conducting'} />}
       </View>
       <View style={[styles.texts, !isLast && styles.beforeNext]}>

@@ -51,8 +51,14 @@ const Tile = ({label, shortLabel = label, reading}) => {
           {isInline && valueText}
         </View>
       </View>
-      {!isInline && valueText}
-      {badge && <Chip {...badge} style={styles.badge} />}
+      {isInline ? (
+        badge && <Chip {...badge} style={styles.cornerBadge} />
+      ) : (
+        <View style={styles.valueRow}>
+          {valueText}
+          {badge && <Chip {...badge} />}
+        </View>
+      )}
     </Card>
   );
 };
@@ -69,7 +75,8 @@ const styles = StyleSheet.create({
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   texts: {flex: 1},
-  badge: {position: 'absolute', top: -10, right: spacing.xs},
+  valueRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
+  cornerBadge: {position: 'absolute', top: -10, right: spacing.xs},
 });
 
 export default Tile;

@@ -1,0 +1,115 @@
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {STATUS} from '../../src/protocol/constants';
+import {selectCurrentFaults} from '../../src/redux/diagnostics/monitorSelectors';
+import {connectStore} from './connectStore';
+
+const selectFaultCodes = state =>
+  selectCurrentFaults(state)?.map(event => event.code) ?? null;
+
+test('a fault older than the newest page is active after connecting', async () => {
+  const {select} = await connectStore(lock => {
+    lock.setFault('W204');
+    for (let index = 0; index < 60; index += 1) {
+      lock.addEvent({code: 'I301'});
+    }
+  });
+
+  expect(select(selectFaultCodes)).toEqual(['W204']);
+});
+
+test('a new fault becomes active without another read', async () => {
+  const {lock, select} = await connectStore();
+
+  lock.setFault('E104');
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(select(selectFaultCodes)).toEqual(['E104']);
+  expect(lock.getReceivedFrameCount('readEvents')).toBe(1);
+});
+
+test('a cleared fault leaves the list', async () => {
+  const {lock, select} = await connectStore(item => item.setFault('E104'));
+
+  lock.setFault('E104', false);
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(select(selectFaultCodes)).toEqual([]);
+});
+
+test('the list is unknown, not empty, while telemetry is stale', async () => {
+  const {lock, select} = await connectStore();
+
+  lock.setBehavior({isTelemetryPaused: true});
+  await jest.advanceTimersByTimeAsync(1200);
+
+  expect(select(selectFaultCodes)).toBeNull();
+});
+
+test('the list is unknown, not empty, after its read failed', async () => {
+  const {select} = await connectStore(lock =>
+    lock.setBehavior({forcedStatuses: {readEvents: STATUS.storageFailure}}),
+  );
+
+  expect(select(selectFaultCodes)).toBeNull();
+});
+
+test('a fault raised while the link was down is never reported as no faults', async () => {
+  const {lock, store} = await connectStore();
+  lock.dropLink(1000);
+  lock.setFault('E104');
+  await jest.advanceTimersByTimeAsync(1200);
+  const observedLists = new Set();
+  store.subscribe(() =>
+    observedLists.add(JSON.stringify(selectFaultCodes(store.getState()))),
+  );
+
+  await jest.advanceTimersByTimeAsync(8000);
+
+  expect([...observedLists]).toEqual(['null', '["E104"]']);
+});
+
+test('a fault whose frame was corrupted is found by reading again', async () => {
+  const {lock, select} = await connectStore();
+  lock.interceptFrames({
+    direction: 'toPhone',
+    name: 'event',
+    action: 'corrupt',
+    count: 1,
+  });
+
+  lock.setFault('W203');
+  await jest.advanceTimersByTimeAsync(3000);
+
+  expect(select(selectFaultCodes)).toEqual(['W203']);
+});
+
+test('a fault that was missed during a silence is found when telemetry resumes', async () => {
+  const {lock, select} = await connectStore();
+  const silence = lock.interceptFrames({direction: 'toPhone', action: 'drop'});
+  lock.setFault('W203');
+  await jest.advanceTimersByTimeAsync(2000);
+
+  silence.remove();
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(select(selectFaultCodes)).toEqual(['W203']);
+});
+
+test('a weak link causes at most one extra read every 2 s', async () => {
+  const {lock} = await connectStore();
+
+  lock.setBehavior({corruptEveryNthTelemetry: 2});
+  await jest.advanceTimersByTimeAsync(20000);
+
+  expect(lock.getReceivedFrameCount('readEvents')).toBeLessThanOrEqual(11);
+});
+
+test('the faults of one lock are gone after connecting to another', async () => {
+  const {site, select, connectLock} = await connectStore(lock =>
+    lock.setFault('E104'),
+  );
+
+  await connectLock(site.getLock(STANDALONE_SERIAL));
+
+  expect(select(selectFaultCodes)).toEqual([]);
+});

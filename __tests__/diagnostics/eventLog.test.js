@@ -1,0 +1,166 @@
+import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
+import {createSite} from '../../dev/simulator/site';
+import {createDeviceSession} from '../../src/device/deviceSession';
+import {
+  readActiveFaults,
+  readAllEvents,
+  readEventPage,
+} from '../../src/device/eventLog';
+import {resolveWithTimers} from './connectStore';
+
+const connectSession = async (eventCount, options) => {
+  const site = createSite({locks: [{}]});
+  const [lock] = site.locks;
+  lock.setEventCount(eventCount, options);
+  const session = createDeviceSession({deviceLink: createFakeDeviceLink(site)});
+  await resolveWithTimers(
+    session.connect({serial: lock.serial, pin: lock.pin}),
+  );
+  return {lock, session};
+};
+
+const listSeqs = events => events.map(event => event.seq);
+const listLockSeqs = lock => listSeqs(lock.getEvents()).reverse();
+
+const interceptEvents = (lock, rule) =>
+  lock.interceptFrames({
+    direction: 'toPhone',
+    name: 'event',
+    count: 1,
+    ...rule,
+  });
+
+test.each([
+  [0, 1],
+  [50, 1],
+  [51, 2],
+  [100, 2],
+  [120, 3],
+])('a log of %i events is read in %i requests', async (count, requestCount) => {
+  const {lock, session} = await connectSession(count);
+
+  const events = await resolveWithTimers(readAllEvents(session));
+
+  expect(listSeqs(events)).toEqual(listLockSeqs(lock));
+  expect(lock.getReceivedFrameCount('readEvents')).toBe(requestCount);
+});
+
+test('a page has the 50 newest events and points to the next page', async () => {
+  const {lock, session} = await connectSession(120);
+
+  const page = await resolveWithTimers(readEventPage(session));
+
+  expect(listSeqs(page.events)).toEqual(listLockSeqs(lock).slice(0, 50));
+  expect(page.nextBeforeSeq).toBe(71);
+});
+
+test('gaps in seq lose no event', async () => {
+  const {lock, session} = await connectSession(120, {seqStep: 7});
+
+  const events = await resolveWithTimers(readAllEvents(session));
+
+  expect(listSeqs(events)).toEqual(listLockSeqs(lock));
+});
+
+test.each([0, 20, 49])(
+  'a corrupted frame at eventIndex %i is requested again with the remainder',
+  async eventIndex => {
+    const {lock, session} = await connectSession(50);
+    interceptEvents(lock, {action: 'corrupt', skipCount: eventIndex});
+
+    const page = await resolveWithTimers(readEventPage(session));
+
+    expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
+    expect(lock.getReceivedFrames('readEvents')[1].fields.maxCount).toBe(
+      50 - eventIndex,
+    );
+  },
+);
+
+test('a duplicated frame adds no event', async () => {
+  const {lock, session} = await connectSession(30);
+  interceptEvents(lock, {action: 'duplicate', skipCount: 10});
+
+  const page = await resolveWithTimers(readEventPage(session));
+
+  expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
+});
+
+test('a corrupted response keeps the events that came before it', async () => {
+  const {lock, session} = await connectSession(70);
+  interceptEvents(lock, {name: 'readEvents', action: 'corrupt'});
+
+  const events = await resolveWithTimers(readAllEvents(session));
+
+  expect(listSeqs(events)).toEqual(listLockSeqs(lock));
+});
+
+test('three requests without a new event fail the read', async () => {
+  const {lock, session} = await connectSession(10);
+  interceptEvents(lock, {action: 'drop', count: undefined});
+
+  await expect(resolveWithTimers(readEventPage(session))).rejects.toMatchObject(
+    {
+      code: 'eventReadFailed',
+    },
+  );
+  expect(lock.getReceivedFrameCount('readEvents')).toBe(3);
+});
+
+test('a lock that does not answer fails the read at the first timeout', async () => {
+  const {lock, session} = await connectSession(10);
+  lock.interceptFrames({
+    direction: 'toLock',
+    name: 'readEvents',
+    action: 'drop',
+  });
+
+  await expect(resolveWithTimers(readEventPage(session))).rejects.toMatchObject(
+    {
+      code: 'requestTimeout',
+    },
+  );
+});
+
+test('a link drop on a later page rejects the whole read', async () => {
+  const {lock, session} = await connectSession(120);
+  interceptEvents(lock, {action: 'dropLink', skipCount: 70});
+
+  await expect(resolveWithTimers(readAllEvents(session))).rejects.toMatchObject(
+    {
+      code: 'linkLost',
+    },
+  );
+});
+
+test('an event that is raised during the read appears once', async () => {
+  const {lock, session} = await connectSession(120);
+  interceptEvents(lock, {skipCount: 20, onMatch: () => lock.setFault('W203')});
+
+  const events = await resolveWithTimers(readAllEvents(session));
+
+  expect(events).toHaveLength(121);
+  expect(listSeqs(events)).toEqual(listLockSeqs(lock));
+});
+
+test('a fault that is cleared after its frame was sent is read as cleared', async () => {
+  const {lock, session} = await connectSession(30);
+  lock.setFault('W203');
+  interceptEvents(lock, {
+    skipCount: 20,
+    onMatch: () => lock.setFault('W203', false),
+  });
+
+  const page = await resolveWithTimers(readEventPage(session));
+
+  expect(page.events[0]).toMatchObject({code: 'W203', cleared: true});
+});
+
+test('more than one page of active faults is read completely', async () => {
+  const {lock, session} = await connectSession(0);
+  for (let index = 0; index < 60; index += 1) {
+    lock.addEvent({code: `W${500 + index}`});
+  }
+
+  expect(await resolveWithTimers(readActiveFaults(session))).toHaveLength(60);
+});

@@ -1,0 +1,192 @@
+import Papa from 'papaparse';
+
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {STATUS} from '../../src/protocol/constants';
+import {
+  readCancelled,
+  selectHistory,
+  selectHistoryExport,
+  selectIsHistoryComplete,
+  selectUsage,
+} from '../../src/redux/diagnostics/diagnosticsSlice';
+import {
+  changeHistoryFilter,
+  exportHistory,
+  loadOlderEvents,
+  loadUsage,
+  reloadHistory,
+} from '../../src/redux/diagnostics/diagnosticsThunks';
+import {connectStore} from './connectStore';
+
+const selectEvents = state => selectHistory(state).events;
+
+const addInfoEvents = (lock, eventCount) => {
+  for (let index = 0; index < eventCount; index += 1) {
+    lock.addEvent({code: 'I301'});
+  }
+};
+
+const interceptEventFrame = (lock, rule) =>
+  lock.interceptFrames({
+    direction: 'toPhone',
+    name: 'event',
+    count: 1,
+    ...rule,
+  });
+
+describe('paging', () => {
+  test('two overlapping requests for older events read one page', async () => {
+    const {store, runThunk, select} = await connectStore();
+    await runThunk(reloadHistory());
+
+    store.dispatch(loadOlderEvents());
+    store.dispatch(loadOlderEvents());
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(select(selectEvents)).toHaveLength(100);
+  });
+
+  test('a filter reads on until a page has a match', async () => {
+    const {runThunk, select} = await connectStore(lock =>
+      addInfoEvents(lock, 110),
+    );
+    await runThunk(reloadHistory());
+
+    await runThunk(changeHistoryFilter('error'));
+
+    expect(select(selectEvents)).toHaveLength(150);
+  });
+
+  test('a filter without a match reads to the end of the log', async () => {
+    const {runThunk, select} = await connectStore(lock => {
+      lock.setEventCount(0);
+      addInfoEvents(lock, 110);
+    });
+    await runThunk(reloadHistory());
+
+    await runThunk(changeHistoryFilter('warning'));
+
+    expect(select(selectIsHistoryComplete)).toBe(true);
+  });
+
+  test('a failed page keeps the loaded events', async () => {
+    const {lock, runThunk, select} = await connectStore();
+    await runThunk(reloadHistory());
+    lock.setBehavior({forcedStatuses: {readEvents: STATUS.storageFailure}});
+
+    await runThunk(loadOlderEvents());
+
+    expect(select(selectHistory).error.code).toBe('deviceRefused');
+    expect(select(selectEvents)).toHaveLength(50);
+  });
+
+  test('an event raised between two pages is first, and none repeats', async () => {
+    const {lock, runThunk, select} = await connectStore();
+    await runThunk(reloadHistory());
+
+    lock.setFault('W203');
+    await runThunk(loadOlderEvents());
+
+    expect(select(selectEvents).map(event => event.seq)).toEqual(
+      Array.from({length: 101}, (_, index) => 121 - index),
+    );
+  });
+
+  test('clearing a fault beyond the loaded pages adds no row', async () => {
+    const {lock, runThunk, select} = await connectStore(item => {
+      item.setFault('W204');
+      addInfoEvents(item, 60);
+    });
+    await runThunk(reloadHistory());
+
+    lock.setFault('W204', false);
+    await jest.advanceTimersByTimeAsync(200);
+
+    expect(select(selectEvents)).toHaveLength(50);
+  });
+
+  test('a loaded fault becomes cleared although its update was corrupted', async () => {
+    const {lock, runThunk, select} = await connectStore(item =>
+      item.setFault('W204'),
+    );
+    await runThunk(reloadHistory());
+    interceptEventFrame(lock, {action: 'corrupt'});
+
+    lock.setFault('W204', false);
+    await jest.advanceTimersByTimeAsync(3000);
+
+    expect(select(selectEvents)[0]).toMatchObject({
+      code: 'W204',
+      cleared: true,
+    });
+  });
+
+  test('nothing read from one lock remains after connecting to another', async () => {
+    const {site, store, runThunk, select, connectLock} = await connectStore();
+    await runThunk(loadUsage());
+    await runThunk(reloadHistory());
+    store.dispatch(loadOlderEvents());
+
+    await connectLock(site.getLock(STANDALONE_SERIAL));
+
+    expect(select(selectHistory)).toMatchObject({events: [], error: null});
+    expect(select(selectUsage).counters).toBeNull();
+  });
+});
+
+describe('export', () => {
+  test('the file has the whole log, whatever is loaded or filtered', async () => {
+    const {adapters, runThunk} = await connectStore();
+    await runThunk(changeHistoryFilter('error'));
+
+    await runThunk(exportHistory());
+
+    const [{text}] = adapters.share.sharedFiles;
+    expect(Papa.parse(text, {header: true}).data).toHaveLength(120);
+  });
+
+  test('the file is named after the lock and the day', async () => {
+    const {adapters, runThunk} = await connectStore();
+
+    await runThunk(exportHistory());
+
+    expect(adapters.share.sharedFiles).toMatchObject([
+      {
+        fileName: 'History SL240101 2027-01-11 Main gate.csv',
+        mimeType: 'text/csv',
+      },
+    ]);
+  });
+
+  test('an incomplete read shares nothing and reports the error', async () => {
+    const {lock, adapters, runThunk, select} = await connectStore();
+    interceptEventFrame(lock, {action: 'dropLink', skipCount: 70});
+
+    await runThunk(exportHistory());
+
+    expect(adapters.share.sharedFiles).toEqual([]);
+    expect(select(selectHistoryExport).error.code).toBe('linkLost');
+  });
+
+  test('a cancelled export shares nothing and reports no error', async () => {
+    const {lock, adapters, store, runThunk, select} = await connectStore();
+    interceptEventFrame(lock, {
+      skipCount: 70,
+      onMatch: () => store.dispatch(readCancelled('historyExport')),
+    });
+
+    await runThunk(exportHistory());
+
+    expect(adapters.share.sharedFiles).toEqual([]);
+    expect(select(selectHistoryExport).error).toBeNull();
+  });
+
+  test('a failed share sheet is reported', async () => {
+    const {adapters, runThunk, select} = await connectStore();
+    adapters.share.outcome = 'failed';
+
+    await runThunk(exportHistory());
+
+    expect(select(selectHistoryExport).error.code).toBe('shareFailed');
+  });
+});
