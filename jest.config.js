@@ -13,7 +13,7 @@ const ES_MODULE_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   testMatch: ['<rootDir>/__tests__/**/*.test.{js,jsx}'],
-  testTimeout: 120000,
+  testTimeout: 60000,
   fakeTimers: {enableGlobally: true, now: Date.UTC(2027, 0, 11, 9, 41)},
   transform: {
     '\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest',

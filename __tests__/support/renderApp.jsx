@@ -16,6 +16,12 @@ const TIME_STEP_MS = 200;
 const MAX_STEP_COUNT = 25;
 const SETTLE_MS = 600;
 
+// Returning the handler's promise to act() would wait for timers that are stopped.
+const fireAndFlush = (element, eventName, ...data) =>
+  act(async () => {
+    fireEvent(element, eventName, ...data);
+  });
+
 /** Advances virtual time, and renders what happens on the way. */
 export const advanceTime = async durationMs => {
   const stepMs = Math.max(TIME_STEP_MS, Math.ceil(durationMs / MAX_STEP_COUNT));
@@ -48,7 +54,7 @@ export const waitForText = (text, timeoutMs) =>
  */
 export const press = async (name, role = 'button') => {
   const control = screen.getAllByRole(role, {name}).at(-1);
-  await act(async () => fireEvent.press(control));
+  await fireAndFlush(control, 'press');
   await advanceTime(SETTLE_MS);
 };
 
@@ -57,8 +63,8 @@ export const fill = async (label, text) => {
   const input = screen
     .getAllByLabelText(label)
     .find(element => element.type === 'TextInput');
-  await act(async () => fireEvent.changeText(input, text));
-  await act(async () => fireEvent(input, 'blur'));
+  await fireAndFlush(input, 'changeText', text);
+  await fireAndFlush(input, 'blur');
 };
 
 /** Goes from Scan to the Dashboard of `lock`. */
