@@ -16,7 +16,7 @@ const EMPTY_HISTORY = {
 };
 
 const initialState = {
-  /** `isLoaded`: read since the link came up, and not failed since. */
+  /** `isLoaded`: `events` was read, and no update can have been missed since. */
   active: {...IDLE, isLoaded: false, events: []},
   history: EMPTY_HISTORY,
   historyFilter: 'all',

@@ -2,36 +2,26 @@ import {addListener} from '@reduxjs/toolkit';
 
 import {createEvent} from '../../device/eventLog';
 import {selectBadFrameCount, selectSerial} from '../connection/connectionSlice';
-import {selectLastSampleTime} from '../connection/telemetrySlice';
-import {
-  activeFaultsExpired,
-  eventReceived,
-  selectActive,
-} from './diagnosticsSlice';
+import {activeFaultsExpired, eventReceived} from './diagnosticsSlice';
 import {loadActiveFaults} from './diagnosticsThunks';
 import {selectCanReadDevice, selectHasLiveData} from './monitorSelectors';
 
 // Limits the traffic that repeated reads add to a link that is already weak.
 const REREAD_DELAY_MS = 2000;
 
-/** Reads the active faults after each connect, reconnect and update. */
-const connectionListener = {
-  predicate: (_action, state, previousState) =>
-    selectCanReadDevice(state) !== selectCanReadDevice(previousState),
-  effect: (_action, {dispatch}) => {
-    dispatch(activeFaultsExpired());
-    return dispatch(loadActiveFaults());
-  },
-};
+const selectIsReceivingEvents = state =>
+  selectCanReadDevice(state) && selectHasLiveData(state);
 
-/** An unsolicited event can be lost while the link is silent. */
-const telemetryResumedListener = {
+/** Events can be missed while the link is down, silent or used by an update. */
+const receptionListener = {
   predicate: (_action, state, previousState) =>
-    selectHasLiveData(state) &&
-    !selectHasLiveData(previousState) &&
-    selectLastSampleTime(previousState) !== null &&
-    selectActive(state).readId === null,
-  effect: (_action, {dispatch}) => dispatch(loadActiveFaults()),
+    selectIsReceivingEvents(state) !== selectIsReceivingEvents(previousState),
+  effect: (_action, {dispatch, getState}) =>
+    dispatch(
+      selectIsReceivingEvents(getState())
+        ? loadActiveFaults()
+        : activeFaultsExpired(),
+    ),
 };
 
 /** A frame that was dropped as bad may have been an unsolicited event. */
@@ -58,7 +48,7 @@ export const initializeDiagnostics =
     session.on('event', frame =>
       dispatch(eventReceived(createEvent(selectSerial(getState()), frame))),
     );
-    [connectionListener, telemetryResumedListener, badFrameListener].forEach(
-      listener => dispatch(addListener(listener)),
+    [receptionListener, badFrameListener].forEach(listener =>
+      dispatch(addListener(listener)),
     );
   };

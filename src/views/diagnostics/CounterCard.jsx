@@ -22,7 +22,7 @@ const CounterCard = ({label, value, badge, children}) => (
 );
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, gap: spacing.sm},
+  card: {gap: spacing.sm},
   header: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,0 +1,177 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {advanceTime, press, waitForText, waitUntil} from '../support/renderApp';
+import {renderConnectedApp} from './renderConnectedApp';
+
+const TILE_LABEL = /^(Gate|Magnet|Safety input|Safety output|Voltage|Status): /;
+
+const listTileLabels = () =>
+  screen.getAllByLabelText(TILE_LABEL).map(tile => tile.props['aria-label']);
+
+const pauseTelemetry = async (lock, durationMs) => {
+  lock.setBehavior({isTelemetryPaused: true});
+  await advanceTime(durationMs);
+};
+
+test('the six tiles show the state of a running lock', async () => {
+  await renderConnectedApp();
+
+  expect(listTileLabels()).toEqual([
+    'Gate: Closed',
+    'Magnet: Locked',
+    'Safety input: OK',
+    'Safety output: ON',
+    'Voltage: 24.1 V',
+    'Status: Run',
+  ]);
+});
+
+test('after 1 s without telemetry every tile reads "No data"', async () => {
+  const {lock} = await renderConnectedApp();
+
+  await pauseTelemetry(lock, 1200);
+
+  expect(screen.getAllByLabelText(/: No data$/)).toHaveLength(6);
+});
+
+test('the age of the last reading counts up while data is stale', async () => {
+  const {lock} = await renderConnectedApp();
+
+  await pauseTelemetry(lock, 5000);
+
+  expect(await waitForText('The last reading arrived 12 s ago.')).toBeVisible();
+});
+
+test('a voltage just under the limit shows the digits that explain its badge', async () => {
+  await renderConnectedApp({prepareLock: lock => lock.setVoltage(20.38)});
+
+  expect(screen.getByLabelText('Voltage: 20.38 V, Low')).toBeVisible();
+  expect(screen.getByText('20.38 V is below the 20.4 V limit.')).toBeVisible();
+});
+
+test('the chart keeps a dip of one frame', async () => {
+  const {lock} = await renderConnectedApp();
+
+  lock.setVoltage(21.5);
+  await advanceTime(200);
+  lock.setVoltage(24.1);
+  await advanceTime(2000);
+
+  expect(screen.getByLabelText(/^Voltage chart: lowest 21.5 V/)).toBeVisible();
+});
+
+test('the chart scrolls on without telemetry until it is empty', async () => {
+  const {lock} = await renderConnectedApp();
+
+  await pauseTelemetry(lock, 62000);
+
+  expect(screen.getByLabelText('Voltage chart: no readings')).toBeVisible();
+});
+
+test('the notice names an active error and leads to Diagnostics', async () => {
+  await renderConnectedApp({prepareLock: lock => lock.setFault('E104')});
+
+  await press(/Gate did not lock/);
+
+  expect(screen.getByRole('tab', {name: 'Active (1)'})).toBeSelected();
+});
+
+test('the notice says why the output of a healthy lock is off', async () => {
+  await renderConnectedApp({serial: STANDALONE_SERIAL});
+
+  expect(screen.getByText('Output is off: Lock is in standby')).toBeVisible();
+});
+
+test('the Diagnostics link counts the active faults', async () => {
+  const {lock} = await renderConnectedApp();
+
+  lock.setFault('E104');
+  lock.setFault('W203');
+  await advanceTime(400);
+
+  expect(
+    screen.getByRole('button', {name: 'Diagnostics, 2 active faults'}),
+  ).toBeVisible();
+});
+
+test('a master links to Network', async () => {
+  await renderConnectedApp();
+
+  expect(screen.getByRole('button', {name: 'Network'})).toBeVisible();
+});
+
+test('a standalone lock does not link to Network', async () => {
+  await renderConnectedApp({serial: STANDALONE_SERIAL});
+
+  expect(screen.queryByRole('button', {name: 'Network'})).toBeNull();
+});
+
+test('Identify makes the lock blink and confirms it', async () => {
+  const {lock} = await renderConnectedApp();
+
+  await press('Device menu');
+  await press(/Identify/);
+
+  expect(await waitForText('The lock’s LED is blinking')).toBeOnTheScreen();
+  expect(lock.isIdentifying()).toBe(true);
+});
+
+test('Device details shows what the lock reports about itself', async () => {
+  await renderConnectedApp();
+
+  await press('Device menu');
+  await press(/Device details/);
+
+  expect(
+    await waitUntil(() => screen.queryByLabelText('Serial number: SL240101')),
+  ).toBeOnTheScreen();
+});
+
+test('Disconnect closes the Dashboard and the link', async () => {
+  const {lock} = await renderConnectedApp();
+
+  await press('Device menu');
+  await press(/Disconnect/);
+  await advanceTime(1000);
+
+  expect(screen.queryByLabelText(TILE_LABEL)).toBeNull();
+  expect(lock.isConnected()).toBe(false);
+});
+
+test('going back keeps the tiles live until the screen is gone, then disconnects', async () => {
+  const {lock} = await renderConnectedApp();
+
+  fireEvent.press(screen.getByRole('button', {name: 'Go back'}));
+  await act(async () => {});
+
+  expect(
+    screen.getByLabelText('Gate: Closed', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+  await advanceTime(1000);
+  expect(lock.isConnected()).toBe(false);
+});
+
+test('the Electrical Path says why the output is off', async () => {
+  await renderConnectedApp({prepareLock: lock => lock.setFault('E104')});
+
+  await press('Electrical path');
+
+  expect(screen.getByLabelText('Magnet: Fault, Locking failed')).toBeVisible();
+  expect(
+    screen.getByLabelText('Output is off because: Gate did not lock'),
+  ).toBeVisible();
+});
+
+test('the Electrical Path turns neutral when data is stale', async () => {
+  const {lock} = await renderConnectedApp();
+  await press('Electrical path');
+
+  await pauseTelemetry(lock, 1200);
+
+  expect(
+    screen.getAllByLabelText(
+      /^(Supply|Safety input|Controller|Safety output|Magnet): No data$/,
+    ),
+  ).toHaveLength(5);
+});
