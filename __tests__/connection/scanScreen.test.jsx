@@ -1,6 +1,9 @@
 import {act, screen, within} from '@testing-library/react-native';
 
+import {createSampleSiteProject} from '../../dev/sampleProjects';
 import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
+import {storedJobsLoaded} from '../../src/redux/firmware/firmwareSlice';
+import {saveProject} from '../../src/redux/projects/projectThunks';
 import {
   advanceTime,
   connectFromScan,
@@ -9,6 +12,7 @@ import {
   renderApp,
   waitForText,
 } from '../support/renderApp';
+import {countCalls} from './sessionSupport';
 
 const MASTER_ROW_NAME = new RegExp(MASTER_SERIAL);
 
@@ -47,6 +51,25 @@ describe('the list', () => {
     expect(row.getByText('Main gate')).toBeOnTheScreen();
     expect(row.getByText('SL240101 · v2.3.1')).toBeOnTheScreen();
     expect(row.getByText(/^−5\d dBm$/)).toBeOnTheScreen();
+  });
+
+  test('the row of a linked serial names its project', async () => {
+    const {store} = await openScan();
+
+    await act(() => store.dispatch(saveProject(createSampleSiteProject())));
+
+    expect(queryMasterRow()).toHaveTextContent(/Project: Line 3/);
+  });
+
+  test('only the row of an interrupted update is marked', async () => {
+    const {store} = await openScan();
+
+    await act(async () =>
+      store.dispatch(storedJobsLoaded([{serial: MASTER_SERIAL}])),
+    );
+
+    expect(queryMasterRow()).toHaveTextContent(/Update interrupted/);
+    expect(screen.getAllByText('Update interrupted')).toHaveLength(1);
   });
 
   test('a lock that falls silent leaves the list', async () => {
@@ -169,6 +192,15 @@ describe('the PIN dialog', () => {
 
     expect(screen.getByText('Enter 4 to 8 digits.')).toBeOnTheScreen();
     expect(lock.getReceivedPins()).toEqual([]);
+  });
+
+  test('opening and cancelling it does not restart the scan', async () => {
+    const {site} = await openScan();
+
+    await press(MASTER_ROW_NAME);
+    await press('Cancel');
+
+    expect(countCalls(site, 'scan')).toBe(1);
   });
 
   test('Cancel during pairing releases the lock', async () => {

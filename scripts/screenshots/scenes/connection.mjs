@@ -41,6 +41,34 @@ export const scenes = {
     await capture('list');
   },
 
+  annotatedRows: async (app, capture) => {
+    await app.press('Import');
+    await app.chooseSampleFile('Line 3.json');
+    await app.press('Close');
+    await app.evaluatePreview(({store}, serial) => {
+      const job = {serial, deviceName: 'Main gate', progress: 60};
+      store.dispatch({type: 'firmware/storedJobsLoaded', payload: [job]});
+    }, SERIAL);
+    await app.press('Connect device');
+    await app.waitForText('Update interrupted');
+    await capture('list-linked');
+  },
+
+  duringUpdate: async (app, capture) => {
+    await app.connect(SERIAL);
+    await app.evaluatePreview(({store}) =>
+      store.dispatch((_dispatch, _getState, {session}) =>
+        session.beginUpdate(),
+      ),
+    );
+    await capture('updating');
+    await callLock(app, 'dropLink');
+    await capture('update-reconnecting');
+    await app.press('Go back');
+    await app.waitForText('An update is running');
+    await capture('scan-during-update');
+  },
+
   scanFailures: async (app, capture) => {
     for (const [name, phone, title] of SCAN_FAILURES) {
       await app.evaluatePreview(({site}) => site.phone.reset());

@@ -12,7 +12,7 @@ import Banner from '../components/Banner';
 const APPEARANCES = {
   connected: {tone: 'ok', icon: 'bluetooth-connected'},
   noData: {tone: 'warning', icon: 'history'},
-  weakLink: {tone: 'warning', icon: 'signal-cellular-alt-1-bar'},
+  weakLink: {tone: 'warning', icon: 'network-check'},
   updating: {tone: 'action', icon: 'system-update-alt'},
   reconnecting: {tone: 'warning', icon: 'bluetooth-searching'},
   updateReconnecting: {tone: 'warning', icon: 'bluetooth-searching'},

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {spacing} from '../../assets/theme';
-import {selectInterruptedSerial} from '../../redux/firmware/firmwareSlice';
+import {selectUnresolvedJobs} from '../../redux/firmware/firmwareSlice';
 import {selectProjectNamesBySerial} from '../../redux/projects/projectsSlice';
 import AppText from '../components/AppText';
 import Chip from '../components/Chip';
@@ -18,7 +18,7 @@ const ScanRow = ({result, onPress}) => {
   const {t} = useTranslation();
   const {serial, name, rssi, firmwareVersion} = result;
   const projectNames = useSelector(selectProjectNamesBySerial)[serial];
-  const isInterrupted = useSelector(selectInterruptedSerial) === serial;
+  const isInterrupted = serial in useSelector(selectUnresolvedJobs);
   const remainingS = useLockoutRemainingS(serial);
   const isCompact = useIsCompact();
 

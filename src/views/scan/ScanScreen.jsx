@@ -31,7 +31,9 @@ const ScanScreen = ({navigation}) => {
   const isScanning = useSelector(selectIsScanning);
   const prompt = useSelector(selectPrompt);
   const [retryCount, setRetryCount] = useState(0);
-  const shouldScan = isFocused && prompt === null && view !== 'updating';
+  // Scan starts are limited, so opening the dialog alone does not stop the scan.
+  const isConnecting = Boolean(prompt?.isPending || prompt?.error);
+  const shouldScan = isFocused && !isConnecting && view !== 'updating';
 
   useFocusEffect(
     useCallback(() => {
