@@ -18,6 +18,7 @@ import {draftSlice} from './projects/draftSlice';
 import {knownDevicesSlice} from './projects/knownDevicesSlice';
 import {projectsSlice} from './projects/projectsSlice';
 import {settingsSlice} from './settings/settingsSlice';
+import {startupSlice} from './startupSlice';
 import {toastSlice} from './toast/toastSlice';
 
 /**
@@ -49,6 +50,7 @@ export const createAppStore = adapters => {
       projectsSlice,
       scanSlice,
       settingsSlice,
+      startupSlice,
       telemetrySlice,
       toastSlice,
     ),

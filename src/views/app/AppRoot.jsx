@@ -1,4 +1,4 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect, useMemo} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {I18nextProvider} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,6 +9,7 @@ import {createI18n} from '../../i18n/createI18n';
 import {selectLanguage} from '../../redux/settings/settingsSlice';
 import {reportRenderError} from '../../redux/settings/settingsThunks';
 import {startApp} from '../../redux/startApp';
+import {selectStartupStatus} from '../../redux/startupSlice';
 import DialogProvider from '../components/DialogProvider';
 import AppNavigator from './AppNavigator';
 import RecoveryScreen from './RecoveryScreen';
@@ -17,13 +18,13 @@ const AppRoot = () => {
   const dispatch = useDispatch();
   const language = useSelector(selectLanguage);
   const i18n = useMemo(() => createI18n(language), [language]);
-  const [isStarted, setIsStarted] = useState(false);
+  const startupStatus = useSelector(selectStartupStatus);
 
   useEffect(() => {
-    dispatch(startApp()).then(() => setIsStarted(true));
+    dispatch(startApp());
   }, [dispatch]);
 
-  if (!isStarted) {
+  if (startupStatus !== 'completed') {
     return <View style={styles.launchBackground} />;
   }
 
