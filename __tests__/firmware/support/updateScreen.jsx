@@ -23,7 +23,7 @@ export const openUpdateScreen = async () => {
   const app = await renderApp();
   const lock = app.site.getLock(STANDALONE_SERIAL);
   await connectToLock(lock);
-  await press(/^Firmware update/);
+  await press('Update');
 
   const getJob = () => selectFirmwareJob(app.store.getState());
 

@@ -1,0 +1,46 @@
+import assert from 'node:assert/strict';
+
+import {testApp} from './previewFixture.mjs';
+
+const SERIAL = 'SL240150';
+const UPDATE_TIMEOUT = {timeout: 180000};
+
+const installSamplePackage = async app => {
+  await app.connect(SERIAL);
+  await app.press('Update');
+  await app.waitForText('Version 2.3.1 is installed');
+  await app.press('Choose package');
+  await app.chooseSampleFile('sl600-2.4.0.zip');
+  await app.press('Install');
+};
+
+const readLock = app =>
+  app.evaluatePreview(({site}, serial) => {
+    const lock = site.getLock(serial);
+    return {
+      version: lock.getFirmwareVersion(),
+      eraseCount: lock.getEraseCount(),
+    };
+  }, SERIAL);
+
+testApp('a lock is updated from 2.3.1 to 2.4.0', async app => {
+  await installSamplePackage(app);
+
+  await app.waitForText('The lock now runs 2.4.0', UPDATE_TIMEOUT);
+
+  assert.equal((await readLock(app)).version, '2.4.0');
+});
+
+testApp('an update continues after the app is reloaded', async app => {
+  await installSamplePackage(app);
+  await app.waitForText(/^[4-6]\d%$/, UPDATE_TIMEOUT);
+
+  await app.page.reload();
+  await app.connect(SERIAL);
+  await app.press('Continue');
+  await app.press('Continue update');
+  await app.waitForText(/^Resumed from [3-9]\d%$/);
+  await app.waitForText('The lock now runs 2.4.0', UPDATE_TIMEOUT);
+
+  assert.deepEqual(await readLock(app), {version: '2.4.0', eraseCount: 1});
+});

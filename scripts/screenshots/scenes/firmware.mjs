@@ -1,0 +1,197 @@
+const SERIAL = 'SL240150';
+const VALID_FILE = 'sl600-2.4.0.zip';
+const JOB_TIMEOUT = {timeout: 180000};
+const MINUTE_MS = 60000;
+
+const callLock = (app, method, ...args) =>
+  app.evaluatePreview(
+    ({site}, call) => {
+      site.getLock(call.serial)[call.method](...call.args);
+    },
+    {serial: SERIAL, method, args},
+  );
+
+const updatePhone = (app, changes) =>
+  app.evaluatePreview(({site}, values) => site.phone.update(values), changes);
+
+const openScreen = async (app, behavior = {}) => {
+  await app.connect(SERIAL);
+  await callLock(app, 'setBehavior', behavior);
+  await app.press('Update');
+};
+
+const chooseFile = async (app, fileName, buttonName = 'Choose package') => {
+  await app.press(buttonName);
+  await app.chooseSampleFile(new RegExp(`^${fileName}`));
+};
+
+const install = async (app, behavior) => {
+  await openScreen(app, behavior);
+  await chooseFile(app, VALID_FILE);
+  await app.press('Install');
+};
+
+/** Installs at about ten times the usual speed, for the states that follow. */
+const installQuickly = async (app, behavior) => {
+  await updatePhone(app, {mtu: 517, connectionIntervalMs: 8});
+  await install(app, behavior);
+};
+
+const waitForPercent = (app, pattern) =>
+  app.waitForText(new RegExp(`^${pattern}%$`), JOB_TIMEOUT);
+
+export const scenes = {
+  validation: async (app, capture) => {
+    await openScreen(app);
+    await capture('idle');
+    await chooseFile(app, VALID_FILE);
+    await app.waitForText('Before installing');
+    await capture('ready');
+    await callLock(app, 'setLockInput', true);
+    await callLock(app, 'setVoltage', 19.9);
+    await app.waitForText('Put the lock in standby');
+    await capture('blocked');
+    await callLock(app, 'setLockInput', false);
+    await callLock(app, 'setVoltage', 24.1);
+    await callLock(app, 'setBehavior', {isTelemetryPaused: true});
+    await app.waitForText('No live data from the lock');
+    await capture('no-data');
+    await callLock(app, 'setBehavior', {isTelemetryPaused: false});
+    await app.press('Cancel');
+    await capture('last-package');
+    await chooseFile(app, 'sl600-2.2.0.zip');
+    await app.waitForText('Before installing');
+    await capture('downgrade');
+    await app.press('Install');
+    await capture('downgrade-confirmation');
+    await app.press('Cancel');
+    await chooseFile(app, 'sl600-2.4.0-wrong-checksum.zip', 'Change package');
+    await app.waitForText('The package is damaged');
+    await capture('wrong-checksum');
+    await chooseFile(app, 'sl400-2.4.0.zip', 'Choose another package');
+    await app.waitForText('The package is for another model');
+    await capture('wrong-model');
+  },
+
+  reading: async (app, capture) => {
+    await openScreen(app);
+    await chooseFile(app, VALID_FILE);
+    await app.waitForText('Before installing');
+    await app.page.reload();
+    await app.evaluatePreview(({adapters}) => {
+      adapters.files.readStoredFile = () => new Promise(() => {});
+    });
+    await openScreen(app);
+    await app.press(`Use ${VALID_FILE}`);
+    await capture('reading');
+  },
+
+  transfer: async (app, capture) => {
+    await updatePhone(app, {packetsPerEvent: 2, dropEveryNthWrite: 150});
+    await install(app, {
+      eraseDurationMs: 10000,
+      hashDurationMs: 10000,
+      rebootDurationMs: 10000,
+      selfTestDurationMs: 20000,
+    });
+    await capture('erasing');
+    await waitForPercent(app, '1\\d');
+    await capture('transferring');
+    await callLock(app, 'setInRange', false);
+    await app.waitForText('Move closer to the lock');
+    await capture('paused');
+    await app.press('Go back');
+    await capture('banner');
+    await app.press('Show');
+    await callLock(app, 'setInRange', true);
+    await app.waitForText(/^Resumed from/);
+    await capture('resumed');
+    await callLock(app, 'setBehavior', {selfTestDurationMs: 0});
+    await callLock(app, 'powerCycle');
+    await app.waitForText('Continuing from 0%', JOB_TIMEOUT);
+    await capture('resumed-lower');
+    await callLock(app, 'setBehavior', {selfTestDurationMs: 20000});
+    await updatePhone(app, {packetsPerEvent: 6, connectionIntervalMs: 8});
+    await app.waitForText(/checking the new firmware/, JOB_TIMEOUT);
+    await capture('verifying');
+    await app.waitForText('Restarting');
+    await capture('restarting');
+    await app.waitForText('Self-test');
+    await capture('self-test');
+    await app.waitForText('Firmware updated', JOB_TIMEOUT);
+    await capture('done');
+    await app.press('Done');
+    await app.press('Update');
+    await app.press(`Use ${VALID_FILE}`);
+    await app.waitForText('Already installed');
+    await capture('already-installed');
+  },
+
+  failures: async (app, capture) => {
+    await install(app, {isFlashCorrupt: true});
+    await waitForPercent(app, '[1-5]\\d');
+    await callLock(app, 'setVoltage', 19);
+    await app.waitForText('The supply fell below 20 V');
+    await capture('voltage-sag');
+    await callLock(app, 'setVoltage', 24.1);
+    await updatePhone(app, {connectionIntervalMs: 8});
+    await app.advanceTime(1000);
+    await app.press('Try again');
+    await app.waitForText('The stored firmware is damaged', JOB_TIMEOUT);
+    await capture('flash-corrupted');
+    await callLock(app, 'setBehavior', {
+      isFlashCorrupt: false,
+      isSelfTestFailing: true,
+    });
+    await app.press('Try again');
+    await app.waitForText('The lock went back to 2.3.1', JOB_TIMEOUT);
+    await capture('reverted');
+  },
+
+  expired: async (app, capture) => {
+    await callLock(app, 'dropLinkAtPercent', 5, 10 * MINUTE_MS);
+    await install(app);
+    await app.waitForText('Move closer to the lock', JOB_TIMEOUT);
+    await app.page.clock.fastForward(5 * MINUTE_MS);
+    await app.waitForText('The link was lost for too long');
+    await capture('expired');
+  },
+
+  unknown: async (app, capture) => {
+    await installQuickly(app, {staysOfflineAfterReboot: true});
+    await app.waitForText('Restarting', JOB_TIMEOUT);
+    await app.advanceTime(6000);
+    await app.page.clock.fastForward(2 * MINUTE_MS);
+    await app.waitForText('The result is unknown');
+    await capture('result-unknown');
+    await app.page.reload();
+    await capture('result-unknown-banner');
+    await callLock(app, 'setInRange', true);
+    await app.press('Connect device');
+    await app.press(new RegExp(SERIAL));
+    await app.fill(
+      'Device PIN',
+      await app.evaluatePreview(
+        ({site}, serial) => site.getLock(serial).pin,
+        SERIAL,
+      ),
+    );
+    await app.press('Connect');
+    await app.waitForText('Firmware updated');
+    await capture('result-dialog');
+  },
+
+  interrupted: async (app, capture) => {
+    await install(app);
+    await waitForPercent(app, '[4-7]\\d');
+    await app.page.reload();
+    await app.press('Continue');
+    await capture('interrupted');
+    await app.press('Connect to the lock');
+    await app.connectFromScan(SERIAL);
+    await app.press('Continue');
+    await capture('interrupted-connected');
+    await app.press('Discard this update');
+    await capture('discard-confirmation');
+  },
+};
