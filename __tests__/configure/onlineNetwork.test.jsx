@@ -1,0 +1,123 @@
+import {screen} from '@testing-library/react-native';
+
+import {createSampleSiteProject} from '../../dev/sampleProjects';
+import {
+  FACTORY_NEW_SERIAL,
+  FIRST_SLAVE_SERIAL,
+  SECOND_SLAVE_SERIAL,
+} from '../../dev/simulator/sampleSite';
+import {STATUS} from '../../src/protocol/constants';
+import {selectProjects} from '../../src/redux/projects/projectsSlice';
+import {advanceTime, fill, press} from '../support/renderApp';
+import {changeSite, openOnMaster, writeAndWait} from './openScreens';
+
+const VERIFIED_TEXT = 'Written and verified';
+
+const openNetwork = () =>
+  openOnMaster('Network', {projects: [createSampleSiteProject()]});
+
+test('the state of a slave follows its gate', async () => {
+  const {site} = await openNetwork();
+  expect(screen.queryByText('Not secured')).toBeNull();
+
+  await changeSite(() => site.getLock(FIRST_SLAVE_SERIAL).setGate('open'));
+
+  expect(screen.getByText('Not secured')).toBeVisible();
+});
+
+test('node states read "No data" when the master stops answering the poll', async () => {
+  const {lock} = await openNetwork();
+
+  await changeSite(() =>
+    lock.setBehavior({forcedStatuses: {readNetwork: STATUS.storageFailure}}),
+  );
+  await advanceTime(400);
+
+  expect(screen.getAllByText('No data')).toHaveLength(3);
+});
+
+test('nothing reads "Secured" after a link drop', async () => {
+  const {lock} = await openNetwork();
+
+  await changeSite(() => lock.dropLink());
+
+  expect(screen.queryByText('Secured')).toBeNull();
+});
+
+test('polling stops when the screen is left', async () => {
+  const {lock} = await openNetwork();
+  await press('Go back');
+  const readCount = lock.getReceivedFrameCount('readNetwork');
+
+  await advanceTime(3000);
+
+  expect(lock.getReceivedFrameCount('readNetwork')).toBe(readCount);
+});
+
+test('a planned slave that the master lacks is listed as a difference', async () => {
+  await openNetwork();
+
+  expect(screen.getByText('Planned at address 3, but not found')).toBeVisible();
+});
+
+test('attaching and writing adds the node to the master', async () => {
+  const {lock} = await openNetwork();
+
+  await press(`Attach ${FACTORY_NEW_SERIAL}`);
+  await writeAndWait(VERIFIED_TEXT);
+
+  expect(lock.getNodeTable()).toEqual([
+    {serial: FIRST_SLAVE_SERIAL, nodeAddress: 1},
+    {serial: SECOND_SLAVE_SERIAL, nodeAddress: 2},
+    {serial: FACTORY_NEW_SERIAL, nodeAddress: 3},
+  ]);
+});
+
+test('a detach takes effect only after its confirmation', async () => {
+  const {lock} = await openNetwork();
+  await press('Detach Robot cell');
+  expect(screen.getByText('2 of 16 slaves')).toBeOnTheScreen();
+
+  await press('Detach');
+  await writeAndWait(VERIFIED_TEXT);
+
+  expect(lock.getNodeTable()).toEqual([
+    {serial: SECOND_SLAVE_SERIAL, nodeAddress: 2},
+  ]);
+});
+
+test('a duplicate address has an inline error and is not written', async () => {
+  const {lock} = await openNetwork();
+
+  await fill('Address of Infeed gate', '1');
+  await press('Write');
+
+  expect(
+    screen.getByText('Address 1 is already used by Robot cell'),
+  ).toBeVisible();
+  expect(lock.getReceivedFrameCount('writeNetwork')).toBe(0);
+});
+
+test('a changed address makes only that planned slave unsynced', async () => {
+  const {store} = await openNetwork();
+
+  await fill('Address of Infeed gate', '7');
+  await writeAndWait(VERIFIED_TEXT);
+
+  const [{devices}] = selectProjects(store.getState());
+  expect(devices.filter(device => device.syncState === 'unsynced')).toEqual([
+    expect.objectContaining({serial: SECOND_SLAVE_SERIAL}),
+  ]);
+});
+
+test('a read-back mismatch lists the held and the sent address', async () => {
+  const {lock} = await openNetwork();
+  lock.setBehavior({isNetworkWriteIgnored: true});
+  await fill('Address of Infeed gate', '7');
+
+  await writeAndWait('The lock holds different values');
+
+  expect(
+    screen.getByText('On the lock: Address 2 Sent: Address 7'),
+  ).toBeVisible();
+});

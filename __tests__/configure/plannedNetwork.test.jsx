@@ -1,0 +1,114 @@
+import {screen} from '@testing-library/react-native';
+
+import {createFullLineProject} from '../../dev/sampleProjects';
+import {createProject} from '../../src/domain/project';
+import {addDevice} from '../../src/domain/projectEdits';
+import {selectHasDraftEdits} from '../../src/redux/projects/draftSlice';
+import {fill, press} from '../support/renderApp';
+import {openProject} from './openScreens';
+
+const openNetwork = async projectData => {
+  const context = await openProject(projectData);
+  await press('Network');
+  return context;
+};
+
+test('a project without devices offers to add one', async () => {
+  await openNetwork(createProject({name: 'Line 4'}));
+
+  await press('Add device');
+
+  expect(screen.getByRole('heading', {name: 'New device'})).toBeVisible();
+});
+
+test('a master without slaves is marked as an incomplete network', async () => {
+  await openNetwork(addDevice(createProject({name: 'Line 4'}), {name: 'Door'}));
+
+  await press('Make Door the master');
+
+  expect(screen.getByText('Incomplete network')).toBeVisible();
+});
+
+test('an attached device is saved at the next free address', async () => {
+  const {getSavedDevice} = await openNetwork();
+
+  await press('Attach Service hatch');
+  await press('Save');
+
+  expect(getSavedDevice('Service hatch')).toMatchObject({
+    role: 'slave',
+    nodeAddress: 4,
+  });
+});
+
+test('a detached slave is saved as standalone', async () => {
+  const {getSavedDevice} = await openNetwork();
+
+  await press('Detach Robot cell');
+  await press('Save');
+
+  expect(getSavedDevice('Robot cell').role).toBe('standalone');
+});
+
+test('assigning another master moves the slaves to it', async () => {
+  const {getSavedDevice} = await openNetwork();
+
+  await press('Change master Main gate');
+  await press(/^Service hatch/);
+  await press('Save');
+
+  expect(getSavedDevice('Robot cell').masterId).toBe(
+    getSavedDevice('Service hatch').id,
+  );
+});
+
+test('removing a network asks first', async () => {
+  await openNetwork();
+
+  await press('Change master Main gate');
+  await press(/^Remove network/);
+
+  expect(screen.getByText(/Its 3 slaves become standalone/)).toBeVisible();
+});
+
+test('with two networks, Attach asks for the master', async () => {
+  const {getSavedDevice} = await openNetwork();
+  await press('New network');
+  await press('Service hatch');
+  await press('Detach Outfeed gate');
+
+  await press('Attach Outfeed gate');
+  await press(/^Service hatch/);
+  await press('Save');
+
+  expect(getSavedDevice('Outfeed gate')).toMatchObject({
+    masterId: getSavedDevice('Service hatch').id,
+    nodeAddress: 1,
+  });
+});
+
+test.each(['', '32'])('the address "%s" has an inline error', async text => {
+  await openNetwork();
+
+  await fill('Address of Robot cell', text);
+
+  expect(screen.getByText('Enter an address from 1 to 31')).toBeVisible();
+});
+
+test('a 17th slave has an inline error', async () => {
+  await openNetwork(addDevice(createFullLineProject(), {name: 'Spare gate'}));
+
+  await press('Attach Spare gate');
+
+  expect(screen.getByText('Operator door already has 16 slaves')).toBeVisible();
+});
+
+test('discarding on leaving restores the draft', async () => {
+  const {store} = await openNetwork();
+  await press('Detach Robot cell');
+
+  await press('Go back');
+  await press('Discard');
+
+  expect(selectHasDraftEdits(store.getState())).toBe(false);
+});

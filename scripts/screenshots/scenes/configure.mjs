@@ -1,0 +1,200 @@
+const MASTER_SERIAL = 'SL240101';
+const SLAVE_SERIAL = 'SL240117';
+
+const importSample = async (app, fileName, closeLabel) => {
+  await app.press('Import');
+  await app.chooseSampleFile(fileName);
+  await app.press(closeLabel);
+};
+
+const scrollToText = (app, text) =>
+  app.getByText(text).evaluate(element => element.scrollIntoView());
+
+/** Calls `lock[method](argument)` on a simulated lock. */
+const callLock = (app, serial, method, argument) =>
+  app.evaluatePreview(
+    ({site}, call) => {
+      site.getLock(call.serial)[call.method](call.argument);
+    },
+    {serial, method, argument},
+  );
+
+const openConfigure = async app => {
+  await app.connect(SLAVE_SERIAL);
+  await app.press('Configure');
+  await app.waitForText('Supply voltage');
+};
+
+const openNetwork = async app => {
+  await app.connect(MASTER_SERIAL);
+  await app.press('Network');
+};
+
+const writeAndWait = async (app, text) => {
+  await app.press('Write');
+  await app.waitForText(text);
+};
+
+export const scenes = {
+  plannedForm: async (app, capture) => {
+    await importSample(app, 'Line 3.json', 'Open');
+    await app.press(/^Infeed gate/);
+    await app.waitForText('Supply voltage');
+    await capture('planned-device');
+    await scrollToText(app, 'Locking');
+    await capture('planned-locking');
+    await app.fill('Under-voltage limit', '29,5');
+    await app.fill('Over-voltage limit', '28');
+    await scrollToText(app, 'Supply voltage');
+    await capture('planned-voltage-error');
+    await app.fill('Node address', '1');
+    await app.press('Save');
+    await capture('planned-duplicate-address');
+    await app.press('Go back');
+    await app.press('Discard');
+    await app.press(/^Main gate/);
+    await app.press('Standalone', 'radio');
+    await app.press('Save');
+    await capture('planned-demote');
+  },
+
+  newDevice: async (app, capture) => {
+    await app.press('Create');
+    await app.fill('Name', 'Line 4');
+    await app.press('Network');
+    await app.waitForText('No devices yet');
+    await capture('plan-no-devices');
+    await app.press('Add device');
+    await app.waitForText('Supply voltage');
+    await capture('new-device');
+    await app.press('Slave', 'radio');
+    await app.press('Save');
+    await capture('new-device-errors');
+    await app.press('Standalone', 'radio');
+    await app.fill('Device name', 'Wartungsklappe Förderstrecke 123');
+    await app.press('Save');
+    await app.waitForText('Project saved');
+    await app.press('Network');
+    await app.waitForText('No network yet');
+    await capture('plan-no-network');
+    await app.press(/^Make .* the master$/);
+    await capture('plan-incomplete');
+  },
+
+  plannedNetwork: async (app, capture) => {
+    await importSample(app, 'Line 3.json', 'Open');
+    await app.press('Network');
+    await app.fill('Address of Outfeed gate', '2');
+    await capture('plan-duplicate-address');
+    await app.press('Change master Main gate');
+    await capture('plan-change-master');
+    await app.press('Cancel');
+    await app.press('Detach Outfeed gate');
+    await app.press('New network');
+    await app.press('Service hatch');
+    await app.waitForText('Service hatch network');
+    await capture('plan-two-networks');
+    await app.press('Attach Outfeed gate');
+    await capture('plan-choose-network');
+  },
+
+  fullNetwork: async (app, capture) => {
+    await importSample(app, 'Press shop.json', 'Open');
+    await app.press('Actions for Press gate 1');
+    await app.press(/^Duplicate device/);
+    await app.waitForText(/^To save/);
+    await app.press('Network');
+    await app.waitForText('Operator door network');
+    await capture('plan-full');
+    await app.press('Save');
+    await capture('plan-too-many-slaves');
+    await app.press('Go back');
+    await app.press(/^Operator door/);
+    await app.fill('Release delay', '700');
+    await app.press('Save');
+    await app.waitForText('Keep changes');
+    await capture('planned-save-blocked');
+  },
+
+  write: async (app, capture) => {
+    await openConfigure(app);
+    await capture('online');
+    await app.fill('Release delay', '500');
+    await callLock(app, SLAVE_SERIAL, 'setLockInput', false);
+    await writeAndWait(app, 'Secure the gate before writing');
+    await capture('write-refused');
+    await callLock(app, SLAVE_SERIAL, 'setLockInput', true);
+    await app.waitForText('Nothing was written');
+    await capture('write-gate-secured');
+    await app.press(/^Fail-safe/, 'radio');
+    await app.press('Single', 'radio');
+    await scrollToText(app, 'Locking');
+    await capture('online-edited');
+    await app.press('Write');
+    await capture('write-critical-change');
+    await app.press('Change and write');
+    await app.waitForText('Written and verified');
+    await capture('write-verified');
+  },
+
+  writeFailures: async (app, capture) => {
+    await openConfigure(app);
+    await app.fill('Release delay', '500');
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+      storedConfigOverrides: {releaseDelayMs: 400},
+    });
+    await writeAndWait(app, 'The lock holds different values');
+    await capture('write-mismatch');
+    await scrollToText(app, 'Unsynced');
+    await capture('online-unsynced');
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+      storedConfigOverrides: {},
+      requestDelaysMs: {writeConfig: 12000},
+    });
+    await writeAndWait(app, 'Writing…');
+    await capture('writing');
+    await callLock(app, SLAVE_SERIAL, 'setInRange', false);
+    await app.waitForText('The write could not be verified');
+    await capture('write-unconfirmed');
+  },
+
+  liveNetwork: async (app, capture) => {
+    await importSample(app, 'Line 3.json', 'Close');
+    await callLock(app, SLAVE_SERIAL, 'setGate', 'open');
+    await openNetwork(app);
+    await app.waitForText('Not secured');
+    await capture('live');
+    await app.press('Attach SL240188');
+    await app.press('Detach Infeed gate');
+    await capture('live-detach');
+    await app.press('Detach');
+    await capture('live-edited');
+    await writeAndWait(app, 'Secure the gate before writing');
+    await capture('live-refused');
+    await callLock(app, SLAVE_SERIAL, 'setGate', 'closed');
+    await writeAndWait(app, 'Written and verified');
+    await capture('live-verified');
+    await scrollToText(app, 'Main gate network');
+    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await app.waitForText('No data');
+    await capture('live-no-data');
+  },
+
+  liveNetworkUnavailable: async (app, capture) => {
+    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+      forcedStatuses: {readNetwork: 2},
+      requestDelaysMs: {readNetwork: 8000},
+    });
+    await openNetwork(app);
+    await capture('live-loading');
+    await app.waitForText('The network could not be read');
+    await capture('live-read-failed');
+    await callLock(app, MASTER_SERIAL, 'update', {busId: null, nodeTable: []});
+    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+      forcedStatuses: {},
+      requestDelaysMs: {},
+    });
+    await app.waitForText('No other lock on the bus');
+    await capture('live-empty-bus');
+  },
+};
