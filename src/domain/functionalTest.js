@@ -104,9 +104,7 @@ export const getTestPrompt = (test, sample) => {
     return 'noData';
   }
   if (getPendingStep(test) === 'gateOpen') {
-    return sample.gate === 'closed' || test.hasSeenClosedGate
-      ? 'open'
-      : 'closeFirst';
+    return test.hasSeenClosedGate ? 'open' : 'closeFirst';
   }
   if (sample.gate !== 'closed') {
     return 'close';

@@ -73,11 +73,12 @@ export const commissioningSlice = createSlice({
         wizard.testedLock = null;
       }
     },
-    testStarted: (state, {payload: testedLock}) => {
+    /** `sample` is the state that the first transition starts from, or null. */
+    testStarted: (state, {payload: {testedLock, sample}}) => {
       state.wizard = {
         ...INITIAL_WIZARD,
         step: 'test',
-        test: INITIAL_TEST,
+        test: sample ? advanceTest(INITIAL_TEST, sample) : INITIAL_TEST,
         testedLock,
       };
     },
@@ -106,7 +107,7 @@ export const commissioningSlice = createSlice({
           if (wizard.test.hasFailed) {
             wizard.step = 'test';
           }
-          if (wizard.test.passTimes.length > 0) {
+          if (wizard.test.hasFailed || wizard.test.passTimes.length > 0) {
             wizard.restartReason = null;
           }
         }

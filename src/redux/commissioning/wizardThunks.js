@@ -7,6 +7,7 @@ import {getTestResults} from '../../domain/functionalTest';
 import {deriveSyncState} from '../../domain/linking';
 import {addRecord} from '../../domain/projectEdits';
 import {isIncompleteNetwork} from '../../domain/topology';
+import {selectLiveTelemetry} from '../connection/telemetrySlice';
 import {selectKnownDevices} from '../projects/knownDevicesSlice';
 import {saveProject} from '../projects/projectThunks';
 import {updateSettings} from '../settings/settingsThunks';
@@ -26,7 +27,12 @@ import {
 
 /** Starts a new test of the lock as last read. */
 export const startTest = () => (dispatch, getState) =>
-  dispatch(testStarted(selectConnectedLock(getState())));
+  dispatch(
+    testStarted({
+      testedLock: selectConnectedLock(getState()),
+      sample: selectLiveTelemetry(getState()),
+    }),
+  );
 
 /** Keeps a passed test, so that a stray press on Back does not cost it. */
 export const openTestStep = () => (dispatch, getState) =>

@@ -1,4 +1,5 @@
 import CompareScreen from './compare/CompareScreen';
+import RecordScreen from './records/RecordScreen';
 import RecordsScreen from './records/RecordsScreen';
 import CommissionScreen from './wizard/CommissionScreen';
 
@@ -6,4 +7,5 @@ export const commissioningScreens = {
   Compare: CompareScreen,
   Commission: CommissionScreen,
   Records: RecordsScreen,
+  Record: RecordScreen,
 };

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import {CONFIG_FIELDS} from '../../../domain/deviceConfig';
 import AppText from '../../components/AppText';
@@ -7,17 +8,21 @@ import CheckRow from '../../components/CheckRow';
 import RadioCard from '../../components/RadioCard';
 import SectionHeader from '../../components/SectionHeader';
 import TileGrid from '../../components/TileGrid';
-import {useConfigValueText} from '../useConfigValueText';
+import {useFormatters} from '../../hooks/useFormatters';
+import LockModeNote from '../LockModeNote';
+
+// The German lock mode names do not fit two columns on a narrower phone.
+const MIN_LOCK_MODE_GRID_WIDTH = 380;
 
 const DifferenceList = ({fields, device, deviceConfig, choices, onChoose}) => {
   const {t} = useTranslation();
-  const getValueText = useConfigValueText();
+  const {formatConfigValue} = useFormatters();
   const matchCount = CONFIG_FIELDS.length - fields.length;
   const configsBySource = {project: device, device: deviceConfig};
 
   const renderChoice = (field, source) => {
     const label = t(`compare.use.${source}`);
-    const valueText = getValueText(field, configsBySource[source][field]);
+    const valueText = formatConfigValue(field, configsBySource[source][field]);
     return (
       <RadioCard
         key={source}
@@ -45,11 +50,22 @@ const DifferenceList = ({fields, device, deviceConfig, choices, onChoose}) => {
       {fields.map(field => (
         <Card key={field}>
           <AppText variant="bodyStrong">{t(`fields.${field}`)}</AppText>
-          <TileGrid role="radiogroup" aria-label={t(`fields.${field}`)}>
+          <TileGrid
+            minTwoColumnWidth={
+              field === 'lockMode' ? MIN_LOCK_MODE_GRID_WIDTH : undefined
+            }
+            role="radiogroup"
+            aria-label={t(`fields.${field}`)}>
             {Object.keys(configsBySource).map(source =>
               renderChoice(field, source),
             )}
           </TileGrid>
+          {field === 'lockMode' && (
+            <View>
+              <LockModeNote lockMode={device.lockMode} />
+              <LockModeNote lockMode={deviceConfig.lockMode} />
+            </View>
+          )}
         </Card>
       ))}
       {matchCount > 0 && (

@@ -16,7 +16,7 @@ const RecordCard = ({record, isCurrent, onPress}) => {
     ? t('projects.deviceStatus.signedOff')
     : t('records.earlier');
   const statusLine = `${stateText} · ${record.serial}`;
-  const signatureLine = `${formatDateTime(record.signedAt)} · ${record.technician}`;
+  const timeText = formatDateTime(record.signedAt);
 
   return (
     <Card isFlush>
@@ -26,13 +26,13 @@ const RecordCard = ({record, isCurrent, onPress}) => {
         }
         title={name}
         trailing={<Icon name="chevron-right" />}
-        accessibleLabel={`${name}, ${statusLine}, ${signatureLine}`}
+        accessibleLabel={`${name}, ${statusLine}, ${timeText}`}
         onPress={onPress}>
         <AppText variant="label" tone={tone}>
           {statusLine}
         </AppText>
         <AppText variant="secondary" tone="neutral">
-          {signatureLine}
+          {timeText}
         </AppText>
       </ListRow>
     </Card>

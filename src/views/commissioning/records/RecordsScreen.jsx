@@ -1,33 +1,21 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
 
 import {spacing} from '../../../assets/theme';
-import {listCurrentRecords} from '../../../domain/commissioningProgress';
-import {deriveDeviceStatuses} from '../../../domain/deviceStatus';
-import {selectKnownDevices} from '../../../redux/projects/knownDevicesSlice';
-import {selectProject} from '../../../redux/projects/projectsSlice';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import ShareReportButton from '../ShareReportButton';
 import RecordCard from './RecordCard';
-import RecordDialog from './RecordDialog';
+import {useProjectRecords} from './useProjectRecords';
 
-const RecordsScreen = ({route}) => {
+const RecordsScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const {projectId} = route.params;
-  // A project that has never been saved is not in the store.
-  const projectData = useSelector(state => selectProject(state, projectId));
-  const knownDevices = useSelector(selectKnownDevices);
-  const [openRecord, setOpenRecord] = useState(null);
-  const titles = {
-    title: t('records.title'),
-    subtitle: projectData?.project.name,
-  };
+  const {projectName, records, currentRecords} = useProjectRecords(projectId);
+  const titles = {title: t('records.title'), subtitle: projectName};
 
-  if (!projectData?.commissioning.length) {
+  if (records.length === 0) {
     return (
       <Screen {...titles}>
         <EmptyState
@@ -39,39 +27,27 @@ const RecordsScreen = ({route}) => {
     );
   }
 
-  const currentRecords = new Set(
-    listCurrentRecords(
-      projectData,
-      deriveDeviceStatuses(projectData, knownDevices),
-    ),
-  );
-
   return (
     <Screen
       {...titles}
       hasOwnList
       footer={<ShareReportButton projectId={projectId} />}>
       <FlashList
-        data={[...projectData.commissioning].reverse()}
+        data={records}
         keyExtractor={record => record.id}
         renderItem={({item: record}) => (
           <View style={styles.item}>
             <RecordCard
               record={record}
-              isCurrent={currentRecords.has(record)}
-              onPress={() => setOpenRecord(record)}
+              isCurrent={currentRecords.includes(record)}
+              onPress={() =>
+                navigation.navigate('Record', {projectId, recordId: record.id})
+              }
             />
           </View>
         )}
         contentContainerStyle={styles.content}
       />
-      {openRecord && (
-        <RecordDialog
-          record={openRecord}
-          isCurrent={currentRecords.has(openRecord)}
-          onClose={() => setOpenRecord(null)}
-        />
-      )}
     </Screen>
   );
 };

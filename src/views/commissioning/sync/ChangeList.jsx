@@ -6,27 +6,29 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import ListCard from '../../components/ListCard';
 import SectionHeader from '../../components/SectionHeader';
-import {useConfigValueText} from '../useConfigValueText';
+import {useFormatters} from '../../hooks/useFormatters';
+import LockModeNote from '../LockModeNote';
 
 /** @param {{field: string, oldValue: *, newValue: *}[]} props.changes */
 const ChangeList = ({title, changes}) => {
   const {t} = useTranslation();
-  const getValueText = useConfigValueText();
+  const {formatConfigValue} = useFormatters();
 
   const renderChange = ({field, oldValue, newValue}) => {
     const texts = {
       field: t(`fields.${field}`),
-      oldValue: getValueText(field, oldValue),
-      newValue: getValueText(field, newValue),
+      oldValue: formatConfigValue(field, oldValue),
+      newValue: formatConfigValue(field, newValue),
     };
     return (
-      <View
-        key={field}
-        accessible
-        aria-label={t('compare.change', texts)}
-        style={styles.row}>
-        <AppText variant="label">{texts.field}</AppText>
-        <View style={styles.values}>
+      <View key={field} style={styles.row}>
+        <AppText aria-hidden variant="label">
+          {texts.field}
+        </AppText>
+        <View
+          accessible
+          aria-label={t('compare.change', texts)}
+          style={styles.values}>
           <AppText tone="neutral" style={styles.value}>
             {texts.oldValue}
           </AppText>
@@ -35,6 +37,7 @@ const ChangeList = ({title, changes}) => {
             {texts.newValue}
           </AppText>
         </View>
+        {field === 'lockMode' && <LockModeNote lockMode={newValue} />}
       </View>
     );
   };
@@ -55,8 +58,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  values: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
-  value: {flex: 1},
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  value: {maxWidth: '100%'},
 });
 
 export default ChangeList;

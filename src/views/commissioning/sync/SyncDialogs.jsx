@@ -1,16 +1,10 @@
-import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
-
-import {selectIsWriting} from '../../../redux/deviceWrite/deviceWriteSlice';
-import LeaveGuard from '../../components/LeaveGuard';
 import DemoteMasterDialog from '../../configure/DemoteMasterDialog';
 import CriticalChangeDialog from '../../configure/write/CriticalChangeDialog';
+import WriteLeaveGuard from '../../configure/write/WriteLeaveGuard';
 import MasterDialog from '../linking/MasterDialog';
 
 /** @param {Object} props.sync From `useSync`. */
 const SyncDialogs = ({sync}) => {
-  const {t} = useTranslation();
-  const isWriting = useSelector(selectIsWriting);
   const {link, lock, pendingSync, answerQuestion, cancelSync} = sync;
   const question = pendingSync?.questions[0];
 
@@ -41,12 +35,7 @@ const SyncDialogs = ({sync}) => {
           onCancel={cancelSync}
         />
       )}
-      <LeaveGuard
-        isActive={isWriting}
-        title={t('write.leaveWhileWriting.title')}
-        message={t('write.leaveWhileWriting.message')}
-        confirmLabel={t('write.leaveWhileWriting.confirm')}
-      />
+      <WriteLeaveGuard hasEdits={false} />
     </>
   );
 };

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -9,6 +10,7 @@ import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Card from '../../components/Card';
 import Hero from '../../components/Hero';
 import SectionHeader from '../../components/SectionHeader';
+import TextButton from '../../components/TextButton';
 import WriteFailure from '../../configure/write/WriteFailure';
 import ConfigCard from '../ConfigCard';
 import Introduction from '../Introduction';
@@ -25,6 +27,7 @@ const PROJECT_CHOICES = chooseForAll(CONFIG_FIELDS, 'project');
 const ApplyStep = ({link, lock}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const isLinkUp = useSelector(selectIsLinkUp);
   const readRequest = useInitialRequest(readLockConfig);
   const sync = useSync(link, lock);
@@ -89,6 +92,12 @@ const ApplyStep = ({link, lock}) => {
       <ChangeList
         title={t('wizard.apply.changeCount', {count: changes.length})}
         changes={changes}
+      />
+      <TextButton
+        icon="compare-arrows"
+        label={t('wizard.apply.compare')}
+        isDisabled={sync.isBusy}
+        onPress={() => navigation.replace('Compare')}
       />
       <SyncDialogs sync={sync} />
     </StepScreen>

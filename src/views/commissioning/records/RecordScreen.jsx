@@ -1,21 +1,27 @@
 import {useTranslation} from 'react-i18next';
 
 import {TEST_STEPS} from '../../../domain/functionalTest';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
 import CheckRow from '../../components/CheckRow';
-import InfoDialog from '../../components/InfoDialog';
 import ListCard from '../../components/ListCard';
+import Notice from '../../components/Notice';
+import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import ValueRow from '../../components/ValueRow';
 import {useFormatters} from '../../hooks/useFormatters';
 import ConfigCard from '../ConfigCard';
+import {useProjectRecords} from './useProjectRecords';
 
-const RecordDialog = ({record, isCurrent, onClose}) => {
+const RecordScreen = ({route}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
+  const {projectId, recordId} = route.params;
+  const {projectName, records, currentRecords} = useProjectRecords(projectId);
+  const record = records.find(({id}) => id === recordId);
   const facts = [
     [t('records.technician'), record.technician],
     [t('records.signedAt'), formatDateTime(record.signedAt)],
-    [t('records.note'), record.note],
     [t('fields.serial'), record.serial],
     [t('fields.model'), record.model],
     [t('fields.firmwareVersion'), record.firmwareVersion],
@@ -23,15 +29,34 @@ const RecordDialog = ({record, isCurrent, onClose}) => {
   ].filter(([, value]) => value);
 
   return (
-    <InfoDialog
-      title={record.configSnapshot.name}
-      message={isCurrent ? undefined : t('records.earlierMessage')}
-      onClose={onClose}>
+    <Screen title={record.configSnapshot.name} subtitle={projectName}>
+      {currentRecords.includes(record) ? (
+        <Notice
+          tone="ok"
+          icon="verified"
+          title={t('projects.deviceStatus.signedOff')}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          icon="history"
+          title={t('records.earlier')}
+          message={t('records.earlierMessage')}
+        />
+      )}
       <ListCard>
         {facts.map(([label, value]) => (
           <ValueRow key={label} label={label} value={value} />
         ))}
       </ListCard>
+      {record.note !== '' && (
+        <>
+          <SectionHeader title={t('records.note')} />
+          <Card>
+            <AppText>{record.note}</AppText>
+          </Card>
+        </>
+      )}
       <SectionHeader title={t('functionalTest.title')} />
       <ListCard>
         {TEST_STEPS.map(step => (
@@ -44,8 +69,8 @@ const RecordDialog = ({record, isCurrent, onClose}) => {
       </ListCard>
       <SectionHeader title={t('records.settings')} />
       <ConfigCard config={record.configSnapshot} />
-    </InfoDialog>
+    </Screen>
   );
 };
 
-export default RecordDialog;
+export default RecordScreen;

@@ -1,0 +1,34 @@
+import {screen} from '@testing-library/react-native';
+
+import {createSampleSiteProject} from '../../dev/sampleProjects';
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {renderWithProjects} from '../projects/renderWithProjects';
+import {connectToLock, press, waitForText} from '../support/renderApp';
+
+test('acceptance 8: "Use project" on the one differing row makes the lock report 500 ms', async () => {
+  const {site} = await renderWithProjects(createSampleSiteProject());
+  const lock = site.getLock(STANDALONE_SERIAL);
+  lock.setLockInput(true);
+  await connectToLock(lock);
+  await press('Compare & sync');
+  await press(/^Service hatch, /);
+
+  await waitForText('1 difference');
+  expect(
+    screen
+      .getAllByRole('radio', {checked: false})
+      .map(radio => radio.props.accessibilityLabel),
+  ).toEqual([
+    'Release delay, Use project: 500 ms',
+    'Release delay, Use device: 1000 ms',
+  ]);
+
+  await press('Release delay, Use project: 500 ms', 'radio');
+  await press('Apply 1 choice');
+
+  await waitForText('Lock and project match');
+  expect(lock.getConfig().releaseDelayMs).toBe(500);
+  expect(
+    screen.getByLabelText('Release delay: from 1000 ms to 500 ms'),
+  ).toBeOnTheScreen();
+});

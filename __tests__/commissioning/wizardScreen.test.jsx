@@ -1,0 +1,142 @@
+import {screen} from '@testing-library/react-native';
+
+import {createFullLineProject} from '../../dev/sampleProjects';
+import {FIRST_SLAVE_SERIAL} from '../../dev/simulator/sampleSite';
+import {STATUS} from '../../src/protocol/constants';
+import {renderWithProjects} from '../projects/renderWithProjects';
+import {
+  advanceTime,
+  connectToLock,
+  fill,
+  press,
+  waitForText,
+  waitUntil,
+} from '../support/renderApp';
+import {buildLinkedProject, operateGate} from './commissioningSupport';
+
+const openWizard = async plannedChanges => {
+  const context = await renderWithProjects(buildLinkedProject(plannedChanges));
+  const lock = context.site.getLock(FIRST_SLAVE_SERIAL);
+  await connectToLock(lock);
+  await press('Commission');
+  return {...context, lock};
+};
+
+const passTest = async lock => {
+  await press('Continue');
+  await operateGate(lock, advanceTime);
+  await press('Continue');
+};
+
+const openSignOff = async () => {
+  const context = await openWizard();
+  await press('Yes, it blinks');
+  await passTest(context.lock);
+  await fill('Technician', 'Sample technician');
+  return context;
+};
+
+describe('the wizard', () => {
+  test('Identify makes the lock blink', async () => {
+    const {lock} = await openWizard();
+
+    expect(lock.isIdentifying()).toBe(true);
+  });
+
+  test('a lock that already matches is signed off without a write', async () => {
+    const {lock} = await openSignOff();
+
+    await press('Sign off');
+
+    expect(screen.getByText('1 of 3 signed off')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Infeed gate, /)).toBeOnTheScreen();
+    expect(lock.getReceivedFrameCount('writeConfig')).toBe(0);
+  });
+
+  test('a refused write does not lead on to the test', async () => {
+    const {lock} = await openWizard({releaseDelayMs: 500});
+    lock.setWriteAckStatus(STATUS.storageFailure);
+    await press('Yes, it blinks');
+
+    await press('Write');
+
+    expect(screen.getByText(/could not store the values/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
+  });
+
+  test('a failed test offers only to be repeated', async () => {
+    const {lock} = await openWizard();
+    await press('Yes, it blinks');
+    await press('Continue');
+
+    lock.setBehavior({isOutputStuckOn: true});
+    lock.setGate('open');
+    await waitForText('Test failed');
+
+    expect(screen.getByRole('button', {name: 'Repeat test'})).toBeEnabled();
+    expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
+  });
+
+  test('Sign-off needs the name of a technician', async () => {
+    await openSignOff();
+    await fill('Technician', ' ');
+
+    await press('Sign off');
+
+    expect(screen.getByText('Enter a name')).toBeOnTheScreen();
+  });
+
+  test('the note survives a test that has to be repeated', async () => {
+    const {lock} = await openSignOff();
+    await fill('Note (optional)', 'Actuator realigned');
+    lock.setConfig({autoRelock: true});
+    await press('Sign off');
+
+    await press('Write');
+    await passTest(lock);
+
+    expect(screen.getByDisplayValue('Actuator realigned')).toBeOnTheScreen();
+  });
+
+  test('leaving with a passed test asks first', async () => {
+    await openSignOff();
+
+    await press('Go back');
+
+    expect(screen.getByText('Leave without signing off?')).toBeOnTheScreen();
+  });
+
+  test('a record that could not be stored is said to be so until a retry', async () => {
+    const {adapters} = await openSignOff();
+    adapters.keyValueStore.failsWrites = true;
+    await press('Sign off');
+    expect(screen.getByText('The record is not stored yet')).toBeOnTheScreen();
+
+    adapters.keyValueStore.failsWrites = false;
+    await press('Retry');
+
+    expect(screen.getByText('Robot cell is signed off')).toBeOnTheScreen();
+  });
+
+  test('"Connect next" disconnects and returns to Scan', async () => {
+    const {lock} = await openSignOff();
+    await press('Sign off');
+
+    await press('Connect next');
+
+    await waitUntil(() => screen.queryByRole('button', {name: /SL240117/}));
+    expect(lock.isConnected()).toBe(false);
+  });
+});
+
+describe('the records list', () => {
+  test('a record opens with the settings that were signed off', async () => {
+    await renderWithProjects(createFullLineProject());
+    await press(/^Press shop/);
+    await press(/^Commissioning records/);
+
+    await press(/^Press gate 11, Earlier record/);
+
+    expect(screen.getByLabelText('Release delay: 1500 ms')).toBeOnTheScreen();
+  });
+});

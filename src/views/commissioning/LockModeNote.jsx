@@ -1,0 +1,16 @@
+import {useTranslation} from 'react-i18next';
+
+import AppText from '../components/AppText';
+
+/** A lock mode is never shown without its consequence. */
+const LockModeNote = ({lockMode, style}) => {
+  const {t} = useTranslation();
+
+  return (
+    <AppText variant="secondary" tone="neutral" style={style}>
+      {`${t(`values.lockMode.${lockMode}`)}: ${t(`values.lockModeConsequence.${lockMode}`)}`}
+    </AppText>
+  );
+};
+
+export default LockModeNote;
