@@ -55,7 +55,8 @@ const connectToMaster = async lockOptions => {
       settlePromise(
         dispatch(writeDeviceConfig({...lock.getConfig(), ...changes})),
       ),
-    writeTable: table => settlePromise(dispatch(writeDeviceNodeTable(table))),
+    writeTable: table =>
+      settlePromise(dispatch(writeDeviceNodeTable(table, lock.getNodeTable()))),
     countWrites: (name = 'writeConfig') => lock.getReceivedFrameCount(name),
     isUnsynced: (target = 'config') =>
       selectIsUnsynced(getState(), MASTER_SERIAL, target),

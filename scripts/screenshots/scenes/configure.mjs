@@ -8,7 +8,24 @@ const importSample = async (app, fileName, closeLabel) => {
 };
 
 const scrollToText = (app, text) =>
-  app.getByText(text).evaluate(element => element.scrollIntoView());
+  app
+    .getByText(text)
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+
+/** Keeps the screen scrolled to its end while the viewport and language change. */
+const captureEnd = async (app, capture, name) => {
+  const timerId = await app.page.evaluate(() =>
+    setInterval(() => {
+      for (const element of document.querySelectorAll('#phone div')) {
+        if (getComputedStyle(element).overflowY === 'auto') {
+          element.scrollTop = element.scrollHeight;
+        }
+      }
+    }, 100),
+  );
+  await capture(name);
+  await app.page.evaluate(id => clearInterval(id), timerId);
+};
 
 /** Calls `lock[method](argument)` on a simulated lock. */
 const callLock = (app, serial, method, argument) =>
@@ -41,12 +58,11 @@ export const scenes = {
     await app.press(/^Infeed gate/);
     await app.waitForText('Supply voltage');
     await capture('planned-device');
-    await scrollToText(app, 'Locking');
+    await scrollToText(app, 'Release delay');
     await capture('planned-locking');
     await app.fill('Under-voltage limit', '29,5');
     await app.fill('Over-voltage limit', '28');
-    await scrollToText(app, 'Supply voltage');
-    await capture('planned-voltage-error');
+    await captureEnd(app, capture, 'planned-voltage-error');
     await app.fill('Node address', '1');
     await app.press('Save');
     await capture('planned-duplicate-address');
@@ -96,6 +112,14 @@ export const scenes = {
     await capture('plan-two-networks');
     await app.press('Attach Outfeed gate');
     await capture('plan-choose-network');
+    await app.press('Cancel');
+    await app.press('Detach Robot cell');
+    for (const name of ['Outfeed gate', 'Robot cell']) {
+      await app.press('New network');
+      await app.press(name);
+      await app.waitForText(`${name} network`);
+    }
+    await capture('plan-many-networks');
   },
 
   fullNetwork: async (app, capture) => {
@@ -107,7 +131,7 @@ export const scenes = {
     await app.waitForText('Operator door network');
     await capture('plan-full');
     await app.press('Save');
-    await capture('plan-too-many-slaves');
+    await captureEnd(app, capture, 'plan-too-many-slaves');
     await app.press('Go back');
     await app.press(/^Operator door/);
     await app.fill('Release delay', '700');
@@ -122,19 +146,19 @@ export const scenes = {
     await app.fill('Release delay', '500');
     await callLock(app, SLAVE_SERIAL, 'setLockInput', false);
     await writeAndWait(app, 'Secure the gate before writing');
-    await capture('write-refused');
+    await captureEnd(app, capture, 'write-refused');
     await callLock(app, SLAVE_SERIAL, 'setLockInput', true);
     await app.waitForText('Nothing was written');
-    await capture('write-gate-secured');
+    await captureEnd(app, capture, 'write-gate-secured');
     await app.press(/^Fail-safe/, 'radio');
     await app.press('Single', 'radio');
-    await scrollToText(app, 'Locking');
+    await scrollToText(app, 'Release delay');
     await capture('online-edited');
     await app.press('Write');
     await capture('write-critical-change');
     await app.press('Change and write');
     await app.waitForText('Written and verified');
-    await capture('write-verified');
+    await captureEnd(app, capture, 'write-verified');
   },
 
   writeFailures: async (app, capture) => {
@@ -144,7 +168,7 @@ export const scenes = {
       storedConfigOverrides: {releaseDelayMs: 400},
     });
     await writeAndWait(app, 'The lock holds different values');
-    await capture('write-mismatch');
+    await captureEnd(app, capture, 'write-mismatch');
     await scrollToText(app, 'Unsynced');
     await capture('online-unsynced');
     await callLock(app, SLAVE_SERIAL, 'setBehavior', {
@@ -155,7 +179,7 @@ export const scenes = {
     await capture('writing');
     await callLock(app, SLAVE_SERIAL, 'setInRange', false);
     await app.waitForText('The write could not be verified');
-    await capture('write-unconfirmed');
+    await captureEnd(app, capture, 'write-unconfirmed');
   },
 
   liveNetwork: async (app, capture) => {
@@ -170,10 +194,10 @@ export const scenes = {
     await app.press('Detach');
     await capture('live-edited');
     await writeAndWait(app, 'Secure the gate before writing');
-    await capture('live-refused');
+    await captureEnd(app, capture, 'live-refused');
     await callLock(app, SLAVE_SERIAL, 'setGate', 'closed');
     await writeAndWait(app, 'Written and verified');
-    await capture('live-verified');
+    await captureEnd(app, capture, 'live-verified');
     await scrollToText(app, 'Main gate network');
     await callLock(app, MASTER_SERIAL, 'setInRange', false);
     await app.waitForText('No data');

@@ -4,6 +4,8 @@ import {
   writeNodeTable,
 } from '../../device/verifiedWrite';
 import {AppError} from '../../domain/appError';
+import {findDifferingSerials} from '../../domain/nodeTable';
+import {markUnsynced} from '../commissioning/linkThunks';
 import {
   selectConnectionStatus,
   selectDeviceConfig,
@@ -51,12 +53,22 @@ export const writeDeviceConfig =
   (dispatch, _getState, {session}) =>
     dispatch(runWrite('config', () => writeConfig(session, config)));
 
-/** Replaces the connected master's NodeTable. Resolves like `writeDeviceConfig`. */
+/**
+ * Replaces the connected master's NodeTable. Resolves like `writeDeviceConfig`.
+ * The master rewrites the role and address of each node that differs from
+ * `previousTable`, so those are unsynced until their own settings are read.
+ */
 export const writeDeviceNodeTable =
-  table =>
-  (dispatch, getState, {session}) =>
-    dispatch(
-      runWrite('network', () =>
-        writeNodeTable(session, selectDeviceConfig(getState()), table),
-      ),
+  (table, previousTable) =>
+  async (dispatch, getState, {session}) => {
+    const master = selectDeviceConfig(getState());
+    const result = await dispatch(
+      runWrite('network', () => writeNodeTable(session, master, table)),
     );
+    if (result.sent) {
+      findDifferingSerials(previousTable, table).forEach(serial =>
+        dispatch(markUnsynced(serial)),
+      );
+    }
+    return result;
+  };

@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import Input from '../components/Input';
 
 /**
- * An Input whose value is a number: null when blank, NaN when invalid. Typed
- * text stays as typed for as long as it parses to `value`.
+ * An Input whose value is a number: null when blank, NaN when invalid. Text
+ * stays as typed while the field is edited or invalid, and is then formatted.
  *
  * @param {(text: string) => number|null} props.parseText
  * @param {(value: number) => string} [props.formatValue]
@@ -19,8 +19,8 @@ const NumberInput = ({
   ...inputProps
 }) => {
   const [typedText, setTypedText] = useState('');
-  const formattedText = Number.isFinite(value) ? formatValue(value) : '';
   const [isEditing, setIsEditing] = useState(false);
+  const formattedText = Number.isFinite(value) ? formatValue(value) : '';
   const showsTypedText =
     (isEditing || Number.isNaN(value)) &&
     Object.is(parseText(typedText), value);

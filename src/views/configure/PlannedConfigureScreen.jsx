@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import uuid from 'react-native-uuid';
 import {useDispatch, useSelector} from 'react-redux';
@@ -52,7 +52,7 @@ const PlannedConfigureScreen = ({route}) => {
 
   const otherDevices = draft.devices.filter(({id}) => id !== device.id);
   const slaveCount = listSlaves(otherDevices, device.id).length;
-  const voltageRange = getPlannedVoltageRange(device);
+  const voltageRange = useMemo(() => getPlannedVoltageRange(device), [device]);
 
   const createEdit = values => projectData =>
     findDevice(projectData, device.id)
@@ -60,7 +60,7 @@ const PlannedConfigureScreen = ({route}) => {
       : addDevice(projectData, {...values, id: device.id});
 
   const form = useConfigForm({
-    schema: createPlannedConfigSchema(voltageRange),
+    createSchema: createPlannedConfigSchema,
     voltageRange,
     defaultValues: {
       ...pickConfig(device),

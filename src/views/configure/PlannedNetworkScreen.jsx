@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {hasEdits} from '../../domain/projectDraft';
+import {findDevice} from '../../domain/projectEdits';
 import {listMasters} from '../../domain/topology';
 import {
   selectDraft,
@@ -17,10 +18,14 @@ import Hero from '../components/Hero';
 import LeaveGuard from '../components/LeaveGuard';
 import Screen from '../components/Screen';
 import FooterHint from './FooterHint';
+import NetworkPicker from './network/NetworkPicker';
 import PlannedNetwork from './network/PlannedNetwork';
 import StandaloneDevices from './network/StandaloneDevices';
 import {useCloseScreen} from './useCloseScreen';
 import {useScrollTargets} from './useScrollTargets';
+
+// A project can hold 30 full networks: too long to scroll and slow to render.
+const MAX_STACKED_NETWORK_COUNT = 3;
 
 const PlannedNetworkScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -30,16 +35,22 @@ const PlannedNetworkScreen = ({navigation}) => {
   const {scrollRef, createTargetRef, scrollToTarget} = useScrollTargets();
   const {isClosing, closeScreen} = useCloseScreen();
   const [draftOnEntry] = useState(draft);
+  const [selectedMasterId, setSelectedMasterId] = useState(null);
   const [saveError, setSaveError] = useState(null);
 
   const {devices, project} = draft;
   const masters = listMasters(devices);
+  const hasPicker = masters.length > MAX_STACKED_NETWORK_COUNT;
+  const selectedMaster =
+    masters.find(({id}) => id === selectedMasterId) ?? masters[0];
   const invalidIds = Object.keys(errors);
   const screenProps = {title: t('network.title'), subtitle: project.name};
 
   const handleSave = async () => {
     if (invalidIds.length > 0) {
-      scrollToTarget(invalidIds[0]);
+      const {id, masterId} = findDevice(draft, invalidIds[0]);
+      setSelectedMasterId(masterId ?? id);
+      scrollToTarget(id);
       return;
     }
     const {status, error} = await dispatch(saveDraft());
@@ -96,16 +107,28 @@ const PlannedNetworkScreen = ({navigation}) => {
           />
         </Card>
       )}
-      {masters.map(master => (
+      {hasPicker && (
+        <NetworkPicker
+          devices={devices}
+          masters={masters}
+          selectedMaster={selectedMaster}
+          onSelect={setSelectedMasterId}
+        />
+      )}
+      {(hasPicker ? [selectedMaster] : masters).map(master => (
         <PlannedNetwork
           key={master.id}
           master={master}
           devices={devices}
           errors={errors}
           createTargetRef={createTargetRef}
+          onMasterChange={setSelectedMasterId}
         />
       ))}
-      <StandaloneDevices devices={devices} />
+      <StandaloneDevices
+        devices={devices}
+        onNetworkEdit={setSelectedMasterId}
+      />
       <LeaveGuard
         isActive={!isClosing && hasEdits(draftOnEntry, draft)}
         onLeave={() => dispatch(editDraft(() => draftOnEntry))}

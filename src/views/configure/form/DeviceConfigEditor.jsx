@@ -25,7 +25,7 @@ const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
   const {t} = useTranslation();
   const isWriting = useSelector(selectIsWriting);
   const form = useConfigForm({
-    schema: createConfigSchema(deviceInfo),
+    createSchema: createConfigSchema,
     voltageRange: deviceInfo,
     defaultValues: deviceConfig,
   });

@@ -31,9 +31,9 @@ const MasterField = ({otherDevices, label, value, error, onChange}) => {
           return (
             <RadioCard
               key={id}
-              label={countText}
-              detail={name}
-              accessibleLabel={`${name}: ${countText}`}
+              label={name}
+              detail={countText}
+              detailVariant="label"
               isSelected={isSelected}
               onPress={() => !isSelected && onChange(id)}
             />

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useMemo} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
@@ -23,22 +24,25 @@ const FIELDS_IN_SCREEN_ORDER = [
  * The state of the Configure form, which ConfigForm draws.
  *
  * @param {Object} options
- * @param {import('zod').ZodType} options.schema
+ * @param {(voltageRange: Object) => import('zod').ZodType} options.createSchema
  * @param {import('../../../domain/limits').VoltageRange} options.voltageRange
- *   The range that `schema` was built with.
  * @param {Object} options.defaultValues
  * @param {(values: Object) => import('../../../domain/topology').TopologyError|null} [options.findConflict]
  */
 export const useConfigForm = ({
-  schema,
+  createSchema,
   voltageRange,
   defaultValues,
   findConflict,
 }) => {
   const {t} = useTranslation();
   const scrollTargets = useScrollTargets();
+  const resolver = useMemo(
+    () => zodResolver(createSchema(voltageRange)),
+    [createSchema, voltageRange],
+  );
   const {control, formState, handleSubmit, reset, setValue, trigger} = useForm({
-    resolver: zodResolver(schema),
+    resolver,
     defaultValues,
   });
   const {dirtyFields, errors, isDirty, isSubmitted, isSubmitting} = formState;

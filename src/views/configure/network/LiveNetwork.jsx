@@ -45,12 +45,13 @@ const LiveNetwork = ({
 
   const rows = nodes.map(node => {
     const name = getName(node.serial);
+    const roleText = t(node.isAttached ? 'values.role.slave' : 'network.onBus');
     const editText = describeEdit(node);
     return {
       ...node,
       id: node.serial,
       name,
-      subtitle: name === node.serial ? undefined : node.serial,
+      subtitle: name === node.serial ? roleText : node.serial,
       details: (
         <>
           <NodeStateChip nodeState={isFresh ? node.nodeState : null} />

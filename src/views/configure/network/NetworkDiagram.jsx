@@ -1,12 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
-import {spacing} from '../../../assets/theme';
+import {sizes, spacing} from '../../../assets/theme';
 import {getValidationParams, LIMITS} from '../../../domain/limits';
 import {parseInteger} from '../../../domain/numberEntry';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import SectionHeader from '../../components/SectionHeader';
+import {useIsCompact} from '../../hooks/useIsCompact';
 import NumberInput from '../NumberInput';
 import NodeRow from './NodeRow';
 
@@ -41,7 +42,8 @@ const NetworkDiagram = ({
 }) => {
   const {t} = useTranslation();
   const {fontScale} = useWindowDimensions();
-  const inputWidth = ADDRESS_INPUT_WIDTH * Math.max(fontScale, 1);
+  const inputWidth =
+    (useIsCompact() ? sizes.touchTarget : ADDRESS_INPUT_WIDTH) * fontScale;
 
   const getRowProps = ({id, subtitle}) => ({
     ref: createTargetRef(id),
@@ -61,7 +63,7 @@ const NetworkDiagram = ({
         value={slave.nodeAddress}
         parseText={parseInteger}
         onChange={nodeAddress => onAddressChange(slave.id, nodeAddress)}
-        style={{width: inputWidth}}
+        style={[styles.address, {width: inputWidth}]}
       />
       <IconButton
         icon="link-off"
@@ -111,6 +113,7 @@ const NetworkDiagram = ({
 };
 
 const styles = StyleSheet.create({
+  address: {paddingHorizontal: 0},
   card: {paddingTop: spacing.xs},
 });
 

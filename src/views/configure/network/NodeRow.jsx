@@ -8,7 +8,7 @@ import DeviceAvatar from '../../projects/DeviceAvatar';
 
 const BUS_LINE_WIDTH = 3;
 // The controls move under a name that would get less width than this.
-const MIN_NAME_WIDTH = 104;
+const MIN_NAME_WIDTH = 120;
 
 /**
  * One device of the diagram: its avatar on the bus line, its texts and controls.
@@ -50,8 +50,12 @@ const NodeRow = ({
           </View>
           <View style={styles.controls}>{controls}</View>
         </View>
-        {children}
-        {error && <FieldError message={error} />}
+        {(children || error) && (
+          <View style={styles.details}>
+            {children}
+            {error && <FieldError message={error} />}
+          </View>
+        )}
       </View>
     </View>
   );
@@ -65,17 +69,21 @@ const styles = StyleSheet.create({
   line: {backgroundColor: tones.action.color},
   content: {
     flex: 1,
-    alignItems: 'flex-start',
     gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,
   },
   main: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  details: {
+    alignItems: 'flex-start',
     gap: spacing.xs,
+    paddingRight: spacing.sm,
   },
   texts: {flexGrow: 1, flexShrink: 1},
   controls: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},

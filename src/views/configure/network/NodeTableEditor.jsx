@@ -13,6 +13,7 @@ import {
 import {listSlaves} from '../../../domain/topology';
 import {selectActiveLink} from '../../../redux/commissioning/commissioningSlice';
 import {writeDeviceNodeTable} from '../../../redux/deviceWrite/deviceWriteThunks';
+import AppText from '../../components/AppText';
 import DeviceScreen from '../../connection/DeviceScreen';
 import {useScrollTargets} from '../useScrollTargets';
 import UnsyncedNotice from '../write/UnsyncedNotice';
@@ -36,7 +37,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
 
   if (!nodes) {
     return (
-      <DeviceScreen title={t('network.title')}>
+      <DeviceScreen title={t('network.title')} scrollRef={scrollRef}>
         <NodesUnavailable hasFailed={hasFailed} />
       </DeviceScreen>
     );
@@ -49,8 +50,8 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
     (link && findDeviceBySerial(link.projectData, serial)?.name) ?? serial;
 
   const table = createNodeTable(nodes, edits);
-  const hasEdits =
-    findDifferingSerials(table, createNodeTable(nodes)).length > 0;
+  const deviceTable = createNodeTable(nodes);
+  const hasEdits = findDifferingSerials(table, deviceTable).length > 0;
   const errors = findNodeErrors(master, table, getName);
   const invalidSerials = Object.keys(errors);
 
@@ -69,7 +70,9 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
       scrollToTarget(invalidSerials[0]);
       return;
     }
-    const {status, readBack} = await runWrite(writeDeviceNodeTable(table));
+    const {status, readBack} = await runWrite(
+      writeDeviceNodeTable(table, deviceTable),
+    );
     if (readBack) {
       storeNodes(readBack.nodes);
     }
@@ -104,13 +107,17 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         onAttach={handleAttach}
         onDetach={serial => editNode(serial, false, null)}
       />
-      {link && (
+      {link ? (
         <PlanComparison
           projectName={link.projectData.project.name}
           nodes={nodes}
           plannedSlaves={plannedSlaves}
           getName={getName}
         />
+      ) : (
+        <AppText variant="secondary" tone="neutral" isCentered>
+          {t('network.plan.notLinked')}
+        </AppText>
       )}
       <WriteOutcome
         ref={createTargetRef(WRITE_RESULT_KEY)}

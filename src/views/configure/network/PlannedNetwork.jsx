@@ -18,7 +18,13 @@ import NetworkDiagram from './NetworkDiagram';
 import NodeAction from './NodeAction';
 
 /** One network of the draft, with the choice of its master. */
-const PlannedNetwork = ({master, devices, errors, createTargetRef}) => {
+const PlannedNetwork = ({
+  master,
+  devices,
+  errors,
+  createTargetRef,
+  onMasterChange,
+}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [openDialog, setOpenDialog] = useState(null);
@@ -35,6 +41,11 @@ const PlannedNetwork = ({master, devices, errors, createTargetRef}) => {
     );
   };
 
+  const changeMaster = deviceId => {
+    dispatch(editDraft(draft => assignMaster(draft, deviceId, master.id)));
+    onMasterChange(deviceId);
+  };
+
   const menuItems = [
     ...candidates.map(({id, name, role}) => ({
       key: id,
@@ -44,8 +55,7 @@ const PlannedNetwork = ({master, devices, errors, createTargetRef}) => {
         role === 'slave' ? 'network.swapsWithMaster' : 'network.replacesMaster',
         {name: master.name},
       ),
-      onPress: () =>
-        dispatch(editDraft(draft => assignMaster(draft, id, master.id))),
+      onPress: () => changeMaster(id),
     })),
     {
       icon: 'link-off',

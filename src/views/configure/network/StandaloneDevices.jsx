@@ -2,19 +2,23 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
-import {LIMITS} from '../../../domain/limits';
 import {assignMaster, attachSlave} from '../../../domain/projectEdits';
-import {listMasters, listSlaves} from '../../../domain/topology';
+import {listMasters} from '../../../domain/topology';
 import {editDraft} from '../../../redux/projects/draftThunks';
 import Button from '../../components/Button';
 import ListCard from '../../components/ListCard';
 import MenuDialog from '../../components/MenuDialog';
 import SectionHeader from '../../components/SectionHeader';
+import MasterMenu from './MasterMenu';
 import NodeAction from './NodeAction';
 import NodeRow from './NodeRow';
 
-/** The draft's devices outside any network: each can join one or start one. */
-const StandaloneDevices = ({devices}) => {
+/**
+ * The draft's devices outside any network: each can join one or start one.
+ *
+ * @param {(masterId: string) => void} props.onNetworkEdit
+ */
+const StandaloneDevices = ({devices, onNetworkEdit}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const [deviceToAttach, setDeviceToAttach] = useState(null);
@@ -26,11 +30,15 @@ const StandaloneDevices = ({devices}) => {
     return null;
   }
 
-  const makeMaster = ({id}) =>
+  const makeMaster = ({id}) => {
     dispatch(editDraft(draft => assignMaster(draft, id)));
+    onNetworkEdit(id);
+  };
 
-  const attachDevice = ({id}, master) =>
-    dispatch(editDraft(draft => attachSlave(draft, id, master.id)));
+  const attachDevice = ({id}, masterId) => {
+    dispatch(editDraft(draft => attachSlave(draft, id, masterId)));
+    onNetworkEdit(masterId);
+  };
 
   const getActionProps = device =>
     masters.length === 0
@@ -44,7 +52,7 @@ const StandaloneDevices = ({devices}) => {
           accessibleLabel: t('network.attachDevice', {name: device.name}),
           onPress: () =>
             masters.length === 1
-              ? attachDevice(device, masters[0])
+              ? attachDevice(device, masters[0].id)
               : setDeviceToAttach(device),
         };
 
@@ -70,19 +78,11 @@ const StandaloneDevices = ({devices}) => {
         />
       )}
       {deviceToAttach && (
-        <MenuDialog
+        <MasterMenu
           title={t('network.attach')}
           message={t('network.attachTo', {name: deviceToAttach.name})}
-          items={masters.map(master => ({
-            key: master.id,
-            icon: 'account-tree',
-            label: master.name,
-            description: t('network.slaveCount', {
-              slaveCount: listSlaves(devices, master.id).length,
-              maxSlaveCount: LIMITS.maxSlaveCount,
-            }),
-            onPress: () => attachDevice(deviceToAttach, master),
-          }))}
+          devices={devices}
+          onSelect={masterId => attachDevice(deviceToAttach, masterId)}
           onClose={() => setDeviceToAttach(null)}
         />
       )}
