@@ -4,24 +4,7 @@ import {createMemoryAdapters} from '../../dev/standIns/createMemoryAdapters';
 import {connectDevice} from '../../src/redux/connection/connectionThunks';
 import {createAppStore} from '../../src/redux/createAppStore';
 import {startApp} from '../../src/redux/startApp';
-
-const TIME_STEP_MS = 50;
-const TIMEOUT_MS = 60000;
-
-/** Advances virtual time until `promise` settles, and returns it. */
-export const resolveWithTimers = async promise => {
-  let isSettled = false;
-  Promise.allSettled([promise]).then(() => {
-    isSettled = true;
-  });
-  for (let elapsedMs = 0; !isSettled; elapsedMs += TIME_STEP_MS) {
-    if (elapsedMs > TIMEOUT_MS) {
-      throw new Error(`promise did not settle: timeoutMs=${TIMEOUT_MS}`);
-    }
-    await jest.advanceTimersByTimeAsync(TIME_STEP_MS);
-  }
-  return promise;
-};
+import {settle} from '../connection/sessionSupport';
 
 /** A store that is connected to the sample master, after `prepareLock(lock)`. */
 export const connectStore = async prepareLock => {
@@ -33,7 +16,7 @@ export const connectStore = async prepareLock => {
     ...adapters,
     deviceLink: createFakeDeviceLink(site),
   });
-  const runThunk = thunk => resolveWithTimers(store.dispatch(thunk));
+  const runThunk = thunk => settle(store.dispatch(thunk));
   const connectLock = async ({serial, pin}) => {
     await runThunk(connectDevice({serial, pin}));
     await jest.advanceTimersByTimeAsync(1000);

@@ -1,21 +1,13 @@
-import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
-import {createSite} from '../../dev/simulator/site';
-import {createDeviceSession} from '../../src/device/deviceSession';
 import {
   readActiveFaults,
   readAllEvents,
   readEventPage,
 } from '../../src/device/eventLog';
-import {resolveWithTimers} from './connectStore';
+import {connectTestSession, settle} from '../connection/sessionSupport';
 
 const connectSession = async (eventCount, options) => {
-  const site = createSite({locks: [{}]});
-  const [lock] = site.locks;
+  const {lock, session} = await connectTestSession();
   lock.setEventCount(eventCount, options);
-  const session = createDeviceSession({deviceLink: createFakeDeviceLink(site)});
-  await resolveWithTimers(
-    session.connect({serial: lock.serial, pin: lock.pin}),
-  );
   return {lock, session};
 };
 
@@ -39,7 +31,7 @@ test.each([
 ])('a log of %i events is read in %i requests', async (count, requestCount) => {
   const {lock, session} = await connectSession(count);
 
-  const events = await resolveWithTimers(readAllEvents(session));
+  const events = await settle(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
   expect(lock.getReceivedFrameCount('readEvents')).toBe(requestCount);
@@ -48,7 +40,7 @@ test.each([
 test('a page has the 50 newest events and points to the next page', async () => {
   const {lock, session} = await connectSession(120);
 
-  const page = await resolveWithTimers(readEventPage(session));
+  const page = await settle(readEventPage(session));
 
   expect(listSeqs(page.events)).toEqual(listLockSeqs(lock).slice(0, 50));
   expect(page.nextBeforeSeq).toBe(71);
@@ -57,7 +49,7 @@ test('a page has the 50 newest events and points to the next page', async () => 
 test('gaps in seq lose no event', async () => {
   const {lock, session} = await connectSession(120, {seqStep: 7});
 
-  const events = await resolveWithTimers(readAllEvents(session));
+  const events = await settle(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
 });
@@ -68,7 +60,7 @@ test.each([0, 20, 49])(
     const {lock, session} = await connectSession(50);
     interceptEvents(lock, {action: 'corrupt', skipCount: eventIndex});
 
-    const page = await resolveWithTimers(readEventPage(session));
+    const page = await settle(readEventPage(session));
 
     expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
     expect(lock.getReceivedFrames('readEvents')[1].fields.maxCount).toBe(
@@ -81,7 +73,7 @@ test('a duplicated frame adds no event', async () => {
   const {lock, session} = await connectSession(30);
   interceptEvents(lock, {action: 'duplicate', skipCount: 10});
 
-  const page = await resolveWithTimers(readEventPage(session));
+  const page = await settle(readEventPage(session));
 
   expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
 });
@@ -90,7 +82,7 @@ test('a corrupted response keeps the events that came before it', async () => {
   const {lock, session} = await connectSession(70);
   interceptEvents(lock, {name: 'readEvents', action: 'corrupt'});
 
-  const events = await resolveWithTimers(readAllEvents(session));
+  const events = await settle(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
 });
@@ -99,11 +91,9 @@ test('three requests without a new event fail the read', async () => {
   const {lock, session} = await connectSession(10);
   interceptEvents(lock, {action: 'drop', count: undefined});
 
-  await expect(resolveWithTimers(readEventPage(session))).rejects.toMatchObject(
-    {
-      code: 'eventReadFailed',
-    },
-  );
+  await expect(settle(readEventPage(session))).rejects.toMatchObject({
+    code: 'eventReadFailed',
+  });
   expect(lock.getReceivedFrameCount('readEvents')).toBe(3);
 });
 
@@ -115,29 +105,25 @@ test('a lock that does not answer fails the read at the first timeout', async ()
     action: 'drop',
   });
 
-  await expect(resolveWithTimers(readEventPage(session))).rejects.toMatchObject(
-    {
-      code: 'requestTimeout',
-    },
-  );
+  await expect(settle(readEventPage(session))).rejects.toMatchObject({
+    code: 'requestTimeout',
+  });
 });
 
 test('a link drop on a later page rejects the whole read', async () => {
   const {lock, session} = await connectSession(120);
   interceptEvents(lock, {action: 'dropLink', skipCount: 70});
 
-  await expect(resolveWithTimers(readAllEvents(session))).rejects.toMatchObject(
-    {
-      code: 'linkLost',
-    },
-  );
+  await expect(settle(readAllEvents(session))).rejects.toMatchObject({
+    code: 'linkLost',
+  });
 });
 
 test('an event that is raised during the read appears once', async () => {
   const {lock, session} = await connectSession(120);
   interceptEvents(lock, {skipCount: 20, onMatch: () => lock.setFault('W203')});
 
-  const events = await resolveWithTimers(readAllEvents(session));
+  const events = await settle(readAllEvents(session));
 
   expect(events).toHaveLength(121);
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
@@ -151,7 +137,7 @@ test('a fault that is cleared after its frame was sent is read as cleared', asyn
     onMatch: () => lock.setFault('W203', false),
   });
 
-  const page = await resolveWithTimers(readEventPage(session));
+  const page = await settle(readEventPage(session));
 
   expect(page.events[0]).toMatchObject({code: 'W203', cleared: true});
 });
@@ -162,5 +148,5 @@ test('more than one page of active faults is read completely', async () => {
     lock.addEvent({code: `W${500 + index}`});
   }
 
-  expect(await resolveWithTimers(readActiveFaults(session))).toHaveLength(60);
+  expect(await settle(readActiveFaults(session))).toHaveLength(60);
 });

@@ -4,6 +4,7 @@ import {
 } from '../../browser/lockControls.mjs';
 
 const SERIAL = 'SL240117';
+const STANDBY_SERIAL = 'SL240150';
 const REFUSED_STATUS = 3;
 const SLOW_READ_MS = 50000;
 
@@ -27,6 +28,12 @@ export const scenes = {
     const callLock = await openDiagnostics(app);
     await app.waitForText('No warnings or errors');
     await capture('active-empty');
+    await callLock('setGate', 'open');
+    await capture('active-gate-open');
+    await callLock('setGate', 'closed');
+    await callLock('setBehavior', {telemetryOverrides: {status: 'error'}});
+    await capture('active-error-without-event');
+    await callLock('setBehavior', {telemetryOverrides: {}});
     await callLock('setBehavior', {isTelemetryPaused: true});
     await app.waitForText('Faults unknown');
     await capture('active-unknown');
@@ -93,6 +100,20 @@ export const scenes = {
     await capture('history-empty');
     await app.press('Warnings', 'radio');
     await capture('history-no-matches');
+  },
+
+  updating: async (app, capture) => {
+    await app.connect(STANDBY_SERIAL);
+    await app.press('Update');
+    await app.press('Choose package');
+    await app.chooseSampleFile(/^sl600-2.4.0.zip/);
+    await app.press('Install');
+    await app.press('Go back');
+    await app.press('Device menu');
+    await capture('menu-during-update');
+    await app.press('Cancel');
+    await app.press('Diagnostics');
+    await capture('during-update');
   },
 
   usage: async (app, capture) => {

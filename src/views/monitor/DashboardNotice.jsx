@@ -7,6 +7,7 @@ import {
   selectCurrentCause,
   selectHasLiveData,
 } from '../../redux/diagnostics/monitorSelectors';
+import {selectIsUpdateRunning} from '../../redux/firmware/firmwareSlice';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import CauseNotice from './CauseNotice';
@@ -18,11 +19,13 @@ const DashboardNotice = () => {
   const navigation = useNavigation();
   const hasLiveData = useSelector(selectHasLiveData);
   const cause = useSelector(selectCurrentCause, shallowEqual);
+  const isUpdateRunning = useSelector(selectIsUpdateRunning);
 
   if (!hasLiveData) {
     return <StaleNotice />;
   }
-  if (!cause) {
+  // An update needs standby, so advice on switching the output on would end it.
+  if (!cause || (isUpdateRunning && cause.severity === 'info')) {
     return null;
   }
 

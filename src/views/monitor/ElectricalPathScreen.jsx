@@ -8,6 +8,7 @@ import {selectHasLiveData} from '../../redux/diagnostics/monitorSelectors';
 import Card from '../components/Card';
 import SectionHeader from '../components/SectionHeader';
 import DeviceScreen from '../connection/DeviceScreen';
+import {useIsCompact} from '../hooks/useIsCompact';
 import OperatingStateList from './OperatingStateList';
 import PathElementRow from './PathElementRow';
 import StaleNotice from './StaleNotice';
@@ -15,11 +16,12 @@ import StaleNotice from './StaleNotice';
 const ElectricalPathScreen = () => {
   const {t} = useTranslation();
   const hasLiveData = useSelector(selectHasLiveData);
+  const isCompact = useIsCompact();
 
   return (
     <DeviceScreen title={t('monitor.path.title')}>
       {!hasLiveData && <StaleNotice />}
-      <Card isFlush style={styles.chain}>
+      <Card isFlush style={[styles.chain, isCompact && styles.compactChain]}>
         {PATH_ELEMENTS.map((element, index) => (
           <PathElementRow
             key={element}
@@ -36,6 +38,7 @@ const ElectricalPathScreen = () => {
 
 const styles = StyleSheet.create({
   chain: {padding: spacing.lg},
+  compactChain: {paddingHorizontal: spacing.sm},
 });
 
 export default ElectricalPathScreen;

@@ -31,7 +31,6 @@ const LIMIT_LINE = {
   labelColor: tones.warning.color,
   labelPosition: 'start',
   labelOffset: 4,
-  labelContainer: {backgroundColor: colors.surface, opacity: 0.8, paddingY: 0},
   strokeDasharray: [4, 4],
 };
 
