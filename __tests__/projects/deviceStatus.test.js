@@ -35,6 +35,7 @@ test.each([
   [{}, 'signedOff'],
   [{serial: null}, 'notLinked'],
   [{serial: 'SL000002'}, 'retestNeeded'],
+  [{testFailedAt: '2027-01-11T09:41:00Z'}, 'retestNeeded'],
   [{releaseDelayMs: 500, syncState: 'unsynced'}, 'retestNeeded'],
   [{syncState: 'unsynced'}, 'unsynced'],
 ])('after sign-off, a device with %j is %s', (changes, status) => {

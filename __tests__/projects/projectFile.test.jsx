@@ -83,7 +83,9 @@ test.each([
 
 test('a file without the optional fields gets their defaults', () => {
   const text = editFixture(({devices: [device], commissioning: [record]}) => {
-    ['model', 'syncState', 'voltageRange'].forEach(key => delete device[key]);
+    ['model', 'syncState', 'testFailedAt', 'voltageRange'].forEach(
+      key => delete device[key],
+    );
     ['deviceConfigId', 'model', 'firmwareVersion', 'appVersion'].forEach(
       key => delete record[key],
     );

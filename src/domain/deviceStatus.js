@@ -35,6 +35,7 @@ const hasFirmwareChanged = (record, knownDevice) =>
 
 const isRecordCurrent = (record, device, knownDevice) =>
   Object.values(record.testResults).every(Boolean) &&
+  device.testFailedAt === null &&
   record.serial === device.serial &&
   findDifferingFields(record.configSnapshot, device).length === 0 &&
   !hasFirmwareChanged(record, knownDevice);

@@ -58,5 +58,6 @@ export const copyProjectPlan = ({project, devices}, name) =>
       ...device,
       serial: null,
       syncState: 'unknown',
+      testFailedAt: null,
     })),
   });

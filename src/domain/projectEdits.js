@@ -62,6 +62,7 @@ export const addDevice = (projectData, fields) =>
       model: null,
       voltageRange: null,
       syncState: 'unknown',
+      testFailedAt: null,
       ...fields,
     }),
   ]);

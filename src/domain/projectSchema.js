@@ -42,6 +42,8 @@ export const SCHEMA_VERSION = 1;
  * @property {string|null} model
  * @property {import('./limits').VoltageRange|null} voltageRange As its lock reported.
  * @property {'unknown'|'synced'|'unsynced'} syncState
+ * @property {string|null} testFailedAt ISO 8601. Set from a failed functional
+ *   test until the next sign-off, because records hold only passed tests.
  */
 
 /**
@@ -120,6 +122,7 @@ const plannedDeviceSchema = createObjectSchema({
   syncState: z
     .enum(['unknown', 'synced', 'unsynced'], 'validation.syncStateUnknown')
     .default('unknown'),
+  testFailedAt: allowAbsent(timestampSchema),
 }).superRefine((device, context) =>
   checkConfigRules(device, getPlannedVoltageRange(device), context),
 );

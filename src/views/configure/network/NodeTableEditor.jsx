@@ -124,6 +124,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         target="network"
         result={result}
         hasEdits={hasEdits}
+        getNodeName={getName}
       />
       <WriteLeaveGuard hasEdits={hasEdits} />
     </DeviceScreen>

@@ -12,8 +12,10 @@ import GateRefusal from './GateRefusal';
 /**
  * Explains a `refused` or `failed` WriteResult and lists what the device holds
  * instead. It draws nothing for null or any other result.
+ *
+ * @param {(serial: string) => string} [props.getNodeName] For a node table.
  */
-const WriteFailure = ({result}) => {
+const WriteFailure = ({result, getNodeName}) => {
   const {t} = useTranslation();
   const {formatConfigValue} = useFormatters();
 
@@ -32,7 +34,7 @@ const WriteFailure = ({result}) => {
   const describeDifference = key =>
     sent.nodes
       ? {
-          title: key,
+          title: getNodeName(key),
           sentValue: formatAddress(sent, key),
           deviceValue: formatAddress(readBack, key),
         }
@@ -56,13 +58,15 @@ const WriteFailure = ({result}) => {
       </ErrorNotice>
       {differences.length > 0 && (
         <ListCard>
-          {differences.map(describeDifference).map(({title, ...values}) => (
-            <ListRow
-              key={title}
-              title={title}
-              subtitle={t('write.difference', values)}
-            />
-          ))}
+          {differences
+            .map(describeDifference)
+            .map(({title, ...values}, index) => (
+              <ListRow
+                key={differences[index]}
+                title={title}
+                subtitle={t('write.difference', values)}
+              />
+            ))}
         </ListCard>
       )}
     </>

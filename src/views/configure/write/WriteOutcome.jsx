@@ -10,7 +10,14 @@ import WriteFailure from './WriteFailure';
  *
  * @param {'config'|'network'} props.target
  */
-const WriteOutcome = ({ref, target, result, hasEdits, children}) => {
+const WriteOutcome = ({
+  ref,
+  target,
+  result,
+  hasEdits,
+  getNodeName,
+  children,
+}) => {
   const {t} = useTranslation();
   const isVerified = result?.status === 'verified';
 
@@ -29,7 +36,7 @@ const WriteOutcome = ({ref, target, result, hasEdits, children}) => {
           )}
         />
       )}
-      <WriteFailure result={result} />
+      <WriteFailure result={result} getNodeName={getNodeName} />
       {children}
     </View>
   );
