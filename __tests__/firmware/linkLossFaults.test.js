@@ -1,6 +1,5 @@
 import {
   disconnectDevice,
-  reconnectDevice,
   submitPin,
 } from '../../src/redux/connection/connectionThunks';
 import {repeatJob} from '../../src/redux/firmware/jobThunks';
@@ -127,15 +126,15 @@ describe('a link that is down for more than 5 minutes', () => {
     expect(Date.now()).toBe(deadlineAt);
   });
 
-  test('makes "Try again" start from 0', async () => {
+  test('makes "Try again" reconnect and start from 0', async () => {
     const app = await setUpUpdate();
     app.lock.dropLinkAtPercent(40, 6 * MINUTE_MS);
     const failedJob = await app.update();
     await advanceTime(MINUTE_MS);
-    app.store.dispatch(reconnectDevice());
-    await advanceTime(5 * SECOND_MS);
 
     await app.run(repeatJob(failedJob));
+    await advanceTime(5 * SECOND_MS);
+    app.install();
 
     expect((await app.finish()).phase).toBe('done');
     expect(getLastResume(app)).toBeNull();

@@ -1,5 +1,6 @@
 import {reconnectDevice} from '../../src/redux/connection/connectionThunks';
 import {selectInterruptedSerial} from '../../src/redux/firmware/firmwareSlice';
+import {checkResult} from '../../src/redux/firmware/jobThunks';
 import {
   SECOND_MS,
   advanceTime,
@@ -74,6 +75,16 @@ test('the job is not done while the new image is on trial', async () => {
   await advanceTime(10 * SECOND_MS);
 
   expect(app.getJob().phase).toBe('rebooting');
+});
+
+test('a self-test that outlasts the wait is resolved by checking again', async () => {
+  const app = await setUpWithBehavior({selfTestDurationMs: 150 * SECOND_MS});
+  expect((await app.update()).error).toBe('firmwareResultUnknown');
+  await advanceTime(60 * SECOND_MS);
+
+  await app.run(checkResult());
+
+  expect((await app.finish()).phase).toBe('done');
 });
 
 test.each(['2.4.0', '2.3.1'])(

@@ -206,3 +206,17 @@ test('a result that the app missed is shown on the next connection', async () =>
 
   expect(screen.getByText('The lock now runs 2.4.0')).toBeOnTheScreen();
 });
+
+test('an interrupted job is discarded only after asking', async () => {
+  const {install, restartApp, waitForPercent} = await openUpdateScreen();
+  await install();
+  await waitForPercent(30);
+  await restartApp();
+  await press('Continue');
+
+  await press('Discard this update');
+  await press('Discard');
+
+  expect(screen.getByText('No projects yet')).toBeOnTheScreen();
+  expect(screen.queryByText(/interrupted/)).toBeNull();
+});

@@ -79,14 +79,15 @@ export const isResultUnknown = job => job.error === RESULT_UNKNOWN_CODE;
 
 export const isResumable = (job, now) => now < job.resumableUntil;
 
-export const completeJob = job => ({
+/** @param {string} runningVersion As the lock reports it. */
+export const completeJob = (job, runningVersion) => ({
   ...job,
   phase: 'done',
   progress: 100,
   error: null,
   errorParams: {},
   failedPhase: null,
-  runningVersion: job.toVersion,
+  runningVersion,
 });
 
 /** @param {import('./appError').SerializedError} error */

@@ -81,17 +81,14 @@ export const createOutcomeError = (job, outcome) =>
     {version: job.fromVersion},
   );
 
-// Failures that the same package would run into again.
-const PACKAGE_FAULT_CODES = [
+// The same package would be refused again, or may already be installed.
+const UNRETRYABLE_CODES = [
   'firmwareImageRejected',
   'firmwareImageTooLarge',
-  'firmwareReverted',
+  RESULT_UNKNOWN_CODE,
 ];
 
-/** @returns {'choosePackage'|'connect'|'retry'} What helps after a failed job. */
-export const getRecoveryAction = ({failedPhase, error}) => {
-  if (failedPhase === 'validating' || PACKAGE_FAULT_CODES.includes(error)) {
-    return 'choosePackage';
-  }
-  return error === RESULT_UNKNOWN_CODE ? 'connect' : 'retry';
-};
+export const canRetryJob = ({phase, failedPhase, error}) =>
+  phase === 'failed' &&
+  failedPhase !== 'validating' &&
+  !UNRETRYABLE_CODES.includes(error);

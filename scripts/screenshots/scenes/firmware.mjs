@@ -14,6 +14,11 @@ const callLock = (app, method, ...args) =>
 const updatePhone = (app, changes) =>
   app.evaluatePreview(({site}, values) => site.phone.update(values), changes);
 
+const reloadApp = async app => {
+  await app.page.reload();
+  await app.page.addStyleTag({content: '#simulator {display: none}'});
+};
+
 const openScreen = async (app, behavior = {}) => {
   await app.connect(SERIAL);
   await callLock(app, 'setBehavior', behavior);
@@ -58,6 +63,7 @@ export const scenes = {
     await capture('no-data');
     await callLock(app, 'setBehavior', {isTelemetryPaused: false});
     await app.press('Cancel');
+    await app.waitForText('Connected');
     await capture('last-package');
     await chooseFile(app, 'sl600-2.2.0.zip');
     await app.waitForText('Before installing');
@@ -77,7 +83,10 @@ export const scenes = {
     await openScreen(app);
     await chooseFile(app, VALID_FILE);
     await app.waitForText('Before installing');
-    await app.page.reload();
+    await app.page.waitForFunction(() =>
+      Object.keys(localStorage).some(key => key.endsWith('firmwarePackage')),
+    );
+    await reloadApp(app);
     await app.evaluatePreview(({adapters}) => {
       adapters.files.readStoredFile = () => new Promise(() => {});
     });
@@ -153,7 +162,7 @@ export const scenes = {
     await install(app);
     await app.waitForText('Move closer to the lock', JOB_TIMEOUT);
     await app.page.clock.fastForward(5 * MINUTE_MS);
-    await app.waitForText('The link was lost for too long');
+    await app.waitForText('The update was paused for too long');
     await capture('expired');
   },
 
@@ -164,7 +173,7 @@ export const scenes = {
     await app.page.clock.fastForward(2 * MINUTE_MS);
     await app.waitForText('The result is unknown');
     await capture('result-unknown');
-    await app.page.reload();
+    await reloadApp(app);
     await capture('result-unknown-banner');
     await callLock(app, 'setInRange', true);
     await app.press('Connect device');
@@ -184,7 +193,7 @@ export const scenes = {
   interrupted: async (app, capture) => {
     await install(app);
     await waitForPercent(app, '[4-7]\\d');
-    await app.page.reload();
+    await reloadApp(app);
     await app.press('Continue');
     await capture('interrupted');
     await app.press('Connect to the lock');

@@ -58,6 +58,7 @@ export const createFirmwareUpdater = ({session}) => {
       if (outcome !== 'installed') {
         throw createOutcomeError(job, outcome);
       }
+      return session.getDeviceInfo();
     } finally {
       recovery.dispose();
       session.setConnectionPriority('balanced');
@@ -66,7 +67,8 @@ export const createFirmwareUpdater = ({session}) => {
   };
 
   /**
-   * Resolves only when the lock runs the job's image and has confirmed it.
+   * Resolves with device info, and only when the lock runs the job's image and
+   * has confirmed it.
    *
    * @param {import('../../domain/firmwareJob').FirmwareJob} job
    * @param {(progress: import('../../domain/firmwareJob').UpdateProgress) => void} onProgress
@@ -79,7 +81,7 @@ export const createFirmwareUpdater = ({session}) => {
       });
     }
     const {image} = stagedPackage;
-    await runJob(job, onProgress, context => runUpdate({...context, image}));
+    return runJob(job, onProgress, context => runUpdate({...context, image}));
   };
 
   /** Like installPackage, for a lock that is already testing the new image. */

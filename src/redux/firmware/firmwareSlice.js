@@ -74,7 +74,8 @@ export const firmwareSlice = createSlice({
           ? progress.deadlineAt
           : reportedAt + RESUME_WINDOW_MS;
     },
-    jobCompleted: state => finishJob(state, completeJob(state.job)),
+    jobCompleted: (state, {payload: runningVersion}) =>
+      finishJob(state, completeJob(state.job, runningVersion)),
     jobFailed: (state, {payload: error}) =>
       finishJob(state, failJob(state.job, error)),
     /** A connection revealed the result of an unresolved job. */

@@ -15,6 +15,7 @@ import {
   requiresConfirmation,
 } from '../../domain/firmwareRules';
 import {writeFirmwareJobs} from '../../storage/firmwareStorage';
+import {reconnectDevice} from '../connection/connectionThunks';
 import {
   jobCompleted,
   jobFailed,
@@ -65,10 +66,10 @@ const runJob =
     };
 
     dispatch(jobStarted(job));
-    keepAwake.activate();
     try {
-      await runUpdater(job, handleProgress);
-      dispatch(jobCompleted());
+      keepAwake.activate();
+      const {firmwareVersion} = await runUpdater(job, handleProgress);
+      dispatch(jobCompleted(firmwareVersion));
     } catch (error) {
       dispatch(jobFailed(serializeError(error)));
     }
@@ -114,9 +115,10 @@ export const installFirmware =
 
 /**
  * Validates a failed or interrupted job's package again and installs it. With a
- * precondition missing, the new job waits for Install instead.
+ * precondition or the link missing, the new job waits for Install instead.
  */
 export const repeatJob = earlierJob => async (dispatch, getState) => {
+  dispatch(reconnectDevice());
   if (await dispatch(reusePackage(earlierJob))) {
     const job = selectFirmwareJob(getState());
     const isSameChange =
@@ -159,11 +161,24 @@ export const resolveJob =
     } else if (outcome === 'unrelated') {
       await dispatch(discardUnresolvedJob(job.serial));
     } else if (outcome === 'installed') {
-      dispatch(jobResolved(completeJob(job)));
+      dispatch(jobResolved(completeJob(job, deviceInfo.firmwareVersion)));
       await dispatch(storeJobs());
     } else if (hasFailed) {
       const error = serializeError(createOutcomeError(job, outcome));
       dispatch(jobResolved(failJob({...job, failedPhase: 'rebooting'}, error)));
       await dispatch(storeJobs());
+    }
+  };
+
+/** Asks a lock that is still connected for the result that it had not confirmed. */
+export const checkResult =
+  () =>
+  async (dispatch, _, {session}) => {
+    // A failed read leaves the result unknown, which the screen already says.
+    const deviceInfo = await session
+      .request('readDeviceInfo')
+      .catch(() => null);
+    if (deviceInfo) {
+      await dispatch(resolveJob(deviceInfo));
     }
   };

@@ -1,22 +1,26 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
+import {selectSerial} from '../../redux/connection/connectionSlice';
 import {discardUnresolvedJob} from '../../redux/firmware/jobThunks';
 import ConfirmDialog from '../components/ConfirmDialog';
 import TextButton from '../components/TextButton';
 
-/** Forgets an unresolved job after asking, and leaves the screen. */
+/** Forgets an unresolved job after asking. Without a session the screen then closes. */
 const DiscardButton = ({serial}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const hasSession = useSelector(selectSerial) !== null;
   const [isConfirming, setIsConfirming] = useState(false);
 
   const handleConfirm = () => {
     dispatch(discardUnresolvedJob(serial));
-    navigation.goBack();
+    if (!hasSession) {
+      navigation.goBack();
+    }
   };
 
   return (

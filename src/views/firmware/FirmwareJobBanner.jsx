@@ -12,7 +12,7 @@ import {
 import Banner from '../components/Banner';
 
 const BANNER_STYLES = {
-  running: {tone: 'action', icon: 'system-update'},
+  running: {tone: 'action', icon: 'system-update-alt'},
   rebooting: {tone: 'action', icon: 'restart-alt'},
   paused: {tone: 'warning', icon: 'pause-circle'},
   interrupted: {tone: 'warning', icon: 'pause-circle'},

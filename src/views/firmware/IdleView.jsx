@@ -36,7 +36,7 @@ const IdleView = () => {
       }>
       <Card>
         <Hero
-          icon="system-update"
+          icon="system-update-alt"
           title={t('firmware.idle.title', deviceInfo)}
           message={t('firmware.idle.message', deviceInfo)}
         />

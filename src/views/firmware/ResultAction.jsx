@@ -2,14 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {getRecoveryAction} from '../../domain/firmwareRules';
+import {isResultUnknown} from '../../domain/firmwareJob';
+import {canRetryJob} from '../../domain/firmwareRules';
 import {selectIsLinkUp} from '../../redux/connection/connectionSlice';
-import {repeatJob} from '../../redux/firmware/jobThunks';
+import {checkResult, repeatJob} from '../../redux/firmware/jobThunks';
 import {choosePackage} from '../../redux/firmware/packageThunks';
 import Button from '../components/Button';
 import ConnectButton from './ConnectButton';
 
-/** The one step that follows from a job's result. */
+/** The main step that follows from a job's result. */
 const ResultAction = ({job}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -19,11 +20,18 @@ const ResultAction = ({job}) => {
   if (job.phase === 'done') {
     return <Button label={t('actions.done')} onPress={navigation.goBack} />;
   }
-  const action = getRecoveryAction(job);
-  if (action === 'connect' || !isLinkUp) {
-    return <ConnectButton />;
+  if (isResultUnknown(job)) {
+    return isLinkUp ? (
+      <Button
+        icon="refresh"
+        label={t('firmware.actions.checkResult')}
+        onPress={() => dispatch(checkResult())}
+      />
+    ) : (
+      <ConnectButton />
+    );
   }
-  return action === 'retry' ? (
+  return canRetryJob(job) ? (
     <Button
       icon="refresh"
       label={t('actions.retry')}

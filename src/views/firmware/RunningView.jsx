@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {spacing} from '../../assets/theme';
+import {spacing, tones} from '../../assets/theme';
 import {selectUpdateProgress} from '../../redux/firmware/firmwareSlice';
 import AppText from '../components/AppText';
 import Card from '../components/Card';
@@ -21,6 +21,8 @@ const RunningView = ({job}) => {
   const updateProgress = useSelector(selectUpdateProgress);
   const {activity, deadlineAt, resume, retransmissionCount} = updateProgress;
   const isPaused = activity === 'paused';
+  // The ring stands still meanwhile, which must not look like a hang or the end.
+  const isLockWorking = !isPaused && activity !== 'sending';
   const isRebooting = job.phase === 'rebooting';
   useAnnouncement(t(`firmware.progress.captions.${activity}`));
 
@@ -32,6 +34,9 @@ const RunningView = ({job}) => {
           caption={getProgressCaption(t, job, updateProgress)}
           isPaused={isPaused}
         />
+        {isLockWorking && (
+          <ActivityIndicator aria-hidden color={tones.action.color} />
+        )}
         <View>
           <AppText variant="secondary" tone="neutral" isCentered isTabular>
             {getProgressDetail(t, job, updateProgress)}
