@@ -77,11 +77,13 @@ test('open items list each device that is not signed off, with its status', asyn
 
   const openItems = getSectionText(text, 'Open items');
   expect(text).toContain('11 of 17 signed off');
-  expect(openItems.match(/Press gate \d+ \w+ ?[a-z]*/g)).toEqual([
-    'Press gate 11 Retest needed',
-    'Press gate 12 Unsynced ',
-    'Press gate 13 Not tested',
-    'Press gate 14 Not tested',
+  expect(
+    openItems.match(/Press gate .+? (Retest needed|Unsynced|Not \w+)/g),
+  ).toEqual([
+    'Press gate 11 SL250211 Retest needed',
+    'Press gate 12 SL250212 Unsynced',
+    'Press gate 13 SL250213 Not tested',
+    'Press gate 14 SL250214 Not tested',
     'Press gate 15 Not linked',
     'Press gate 16 Not linked',
   ]);

@@ -165,6 +165,32 @@ export const scenes = {
     await app.waitForText('1 of 5 signed off');
     await capture('done');
   },
+  wizardMaster: async (app, capture) => {
+    await importSample(app, 'Line 3.json');
+    await app.connect(MASTER_SERIAL);
+    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+      forcedStatuses: {identifyDevice: 2},
+    });
+    await app.press('Commission');
+    await app.waitForText('Make the lock blink first');
+    await capture('identify-failed');
+    await callLock(app, MASTER_SERIAL, 'setBehavior', {forcedStatuses: {}});
+    await app.press('Blink again');
+    await app.press('Yes, it blinks');
+    await app.waitForText('Nothing to write');
+    await capture('apply-matches');
+    await app.press('Continue');
+    await operateGate(app, MASTER_SERIAL);
+    await app.press('Continue');
+    await app.fill('Technician', 'Sample technician');
+    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await app.waitForText('Reconnect to continue');
+    await capture('sign-off-disconnected');
+    await callLock(app, MASTER_SERIAL, 'setInRange', true);
+    await app.press('Sign off');
+    await app.waitForText('1 of 5 signed off');
+    await capture('done-master');
+  },
   wizardProblems: async (app, capture) => {
     const serial = STANDALONE_SERIAL;
     await app.connect(serial);

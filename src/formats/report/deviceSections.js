@@ -27,9 +27,9 @@ export const renderOpenItems = ({openDevices, statuses, t}) => {
     {label: t('fields.status'), widthPercent: 20},
     {label: t('report.openItems.action'), widthPercent: 50},
   ];
-  const rowGroups = openDevices.map(({id, name}) =>
+  const rowGroups = openDevices.map(({id, name, serial}) =>
     renderRowGroup([
-      markup`<b>${name}</b>`,
+      markup`<b>${name}</b><small>${serial ?? ''}</small>`,
       renderStatus(statuses[id], t),
       t(`report.openItems.actions.${statuses[id]}`),
     ]),
@@ -91,6 +91,7 @@ export const renderTopology = context => {
     ]);
   return markup`
 <h2>${t('report.topology.title')}</h2>
+<p class="intro">${t('report.topology.intro')}</p>
 ${groupByNetwork(projectData.devices, t).map(
   ({title, members}) =>
     markup`<h3>${title}</h3>${renderTable(columns, members.map(renderDevice))}`,

@@ -7,7 +7,7 @@ const renderResult = (hasPassed, t) =>
     : markup`<b class="fault">${t('records.notPassed')}</b>`;
 
 const renderRecord = (record, {formatters, t}) => {
-  const {serial, firmwareVersion, note} = record;
+  const {serial, firmwareVersion, note, signedAt} = record;
   const hardware = firmwareVersion
     ? `${serial} · ${t('fields.firmwareVersion')} ${firmwareVersion}`
     : serial;
@@ -16,7 +16,7 @@ const renderRecord = (record, {formatters, t}) => {
       markup`<b>${record.configSnapshot.name}</b><small>${hardware}</small>`,
       ...TEST_STEPS.map(step => renderResult(record.testResults[step], t)),
       record.technician,
-      formatters.formatDateTime(record.signedAt),
+      markup`${formatters.formatDate(signedAt)}<small>${formatters.formatTime(signedAt)}</small>`,
     ],
     note && `${t('records.note')}: ${note}`,
   );
@@ -28,10 +28,10 @@ const renderSection = (name, records, context) => {
     {label: t('report.device'), widthPercent: 26},
     ...TEST_STEPS.map(step => ({
       label: t(`functionalTest.steps.${step}`),
-      widthPercent: 12.5,
+      widthPercent: 13,
     })),
-    {label: t('records.technician'), widthPercent: 19.5},
-    {label: t('records.signedAt'), widthPercent: 17},
+    {label: t('records.technician'), widthPercent: 21},
+    {label: t('records.signedAt'), widthPercent: 14},
   ];
   return records.length === 0
     ? ''

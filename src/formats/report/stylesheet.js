@@ -29,8 +29,8 @@ dl { display: grid; grid-template-columns: max-content 1fr; gap: 3pt 16pt; }
 dt { color: #55636F; }
 dd, .detail { white-space: pre-line; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt; }
-th, td { padding: 3.5pt 6pt 3.5pt 0; text-align: left; vertical-align: top; }
-th { border-bottom: 1pt solid #12344D; color: #55636F; font-size: 7.5pt; vertical-align: bottom; hyphens: manual; }
+th, td { padding: 3.5pt 7pt 3.5pt 0; text-align: left; vertical-align: top; }
+th { border-bottom: 1pt solid #12344D; color: #55636F; font-size: 7.5pt; vertical-align: bottom; }
 tbody { border-bottom: 0.5pt solid #C5CED6; break-inside: avoid; }
 .detail { padding-top: 0; color: #55636F; }
 .closing { break-inside: avoid; }

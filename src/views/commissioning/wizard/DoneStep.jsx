@@ -14,6 +14,7 @@ import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Hero from '../../components/Hero';
+import Notice from '../../components/Notice';
 import ProgressBar from '../../components/ProgressBar';
 import SectionHeader from '../../components/SectionHeader';
 import DeviceScreen from '../../connection/DeviceScreen';
@@ -75,6 +76,13 @@ const DoneStep = ({link: {projectData, device}}) => {
       <Card>
         <Hero {...heroProps} />
       </Card>
+      {device.role === 'master' && (
+        <Notice
+          tone="action"
+          title={t('wizard.done.network.title')}
+          message={t('wizard.done.network.message')}
+        />
+      )}
       <SectionHeader title={project.name} />
       <Card>
         <AppText variant="bodyStrong">{progressText}</AppText>
