@@ -3,6 +3,7 @@ import {
   addRecord,
   deleteDevice,
   updateDetails,
+  updateDevice,
 } from '../../src/domain/projectEdits';
 import {shareHandoverReport} from '../../src/redux/commissioning/reportThunks';
 import {saveProject} from '../../src/redux/projects/projectThunks';
@@ -87,6 +88,18 @@ test('open items list each device that is not signed off, with its status', asyn
     'Press gate 15 Not linked',
     'Press gate 16 Not linked',
   ]);
+});
+
+test('a failed test is an open item with its date', async () => {
+  const {text} = await shareReport(
+    updateDevice(buildSignedOffProject(), 'Hatch', {
+      testFailedAt: '2027-01-08T12:00:00.000Z',
+    }),
+  );
+
+  expect(getSectionText(text, 'Open items')).toContain(
+    'The functional test failed on 8 Jan 2027',
+  );
 });
 
 test('a record of changed settings is not listed as a sign-off', async () => {

@@ -1,6 +1,7 @@
 import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
 import {APP_VERSION} from '../../src/domain/appVersion';
 import {findNextDevice} from '../../src/domain/commissioningProgress';
+import {deriveDeviceStatuses} from '../../src/domain/deviceStatus';
 import {updateDevice} from '../../src/domain/projectEdits';
 import {
   selectHasTestPassed,
@@ -263,6 +264,38 @@ describe('the sign-off', () => {
 
     expect(error.code).toBe('signOffIncompleteNetwork');
     expect(getRecords()).toEqual([]);
+  });
+});
+
+describe('a signed-off lock that fails a later test', () => {
+  const failRetest = async () => {
+    const context = await passTest();
+    await context.signOff();
+    context.store.dispatch(openTestStep());
+    context.lock.setBehavior({isOutputStuckOn: true});
+    context.lock.setGate('open');
+    await advance(2000);
+    const getStatus = () =>
+      deriveDeviceStatuses(context.getProject(), {})['Robot cell'];
+    return {...context, getStatus};
+  };
+
+  test('it needs a retest', async () => {
+    const {getStatus} = await failRetest();
+
+    expect(getStatus()).toBe('retestNeeded');
+  });
+
+  test('a new sign-off restores its status', async () => {
+    const {store, lock, signOff, getStatus} = await failRetest();
+    lock.setBehavior({isOutputStuckOn: false});
+    lock.setGate('closed');
+    store.dispatch(openTestStep());
+    await operateGate(lock);
+
+    await signOff();
+
+    expect(getStatus()).toBe('signedOff');
   });
 });
 

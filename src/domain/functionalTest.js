@@ -2,7 +2,7 @@
 export const TEST_STEPS = ['gateOpen', 'gateClose', 'lock'];
 
 /** How long the safety output may stay ON while the gate is open. */
-export const MAX_OUTPUT_DELAY_MS = 1000;
+const MAX_OUTPUT_DELAY_MS = 1000;
 
 /**
  * @typedef {Object} FunctionalTest

@@ -231,6 +231,25 @@ export const scenes = {
     await app.waitForText('The record is not stored yet');
     await capture('done-not-stored');
   },
+  longNames: async (app, capture) => {
+    const serial = SLAVE_SERIAL;
+    await callLock(app, serial, 'setConfig', {
+      name: 'Scrap conveyor east access hatch',
+    });
+    await app.connect(serial);
+    await app.press('Compare & sync');
+    await createProjectFromLock(
+      app,
+      'Press shop line 4 tandem transfer retrofit, phase two (2027)',
+    );
+    await app.waitForText('No differences');
+    await app.press('Change link');
+    await app.press('Link to another device');
+    await capture('long-link-picker');
+    await app.press(/^New master, /);
+    await app.waitForText('3 differences');
+    await capture('long-differences');
+  },
   records: async (app, capture) => {
     await importSample(app, 'Line 3.json');
     await importSample(app, 'Press shop.json');

@@ -21,17 +21,19 @@ const renderStatus = (status, t) => {
 };
 
 /** @param {import('../handoverReport').ReportContext} context */
-export const renderOpenItems = ({openDevices, statuses, t}) => {
+export const renderOpenItems = ({openDevices, statuses, formatters, t}) => {
   const columns = [
     {label: t('report.device'), widthPercent: 30},
     {label: t('fields.status'), widthPercent: 20},
     {label: t('report.openItems.action'), widthPercent: 50},
   ];
-  const rowGroups = openDevices.map(({id, name, serial}) =>
+  const rowGroups = openDevices.map(({id, name, serial, testFailedAt}) =>
     renderRowGroup([
       markup`<b>${name}</b><small>${serial ?? ''}</small>`,
       renderStatus(statuses[id], t),
-      t(`report.openItems.actions.${statuses[id]}`),
+      testFailedAt
+        ? markup`<b class="fault">${t('report.openItems.testFailed', {time: formatters.formatDateTime(testFailedAt)})}</b>`
+        : t(`report.openItems.actions.${statuses[id]}`),
     ]),
   );
   return markup`

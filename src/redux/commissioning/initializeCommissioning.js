@@ -7,7 +7,7 @@ import {
   selectTest,
   selectWizardStep,
 } from './commissioningSlice';
-import {markUnsynced, refreshSyncStates} from './linkThunks';
+import {markTestFailed, markUnsynced, refreshSyncStates} from './linkThunks';
 
 const selectIsTesting = state => selectWizardStep(state) === 'test';
 const selectHasTestFailed = state => selectTest(state)?.hasFailed === true;
@@ -25,11 +25,18 @@ const LISTENERS = [
       }
     },
   },
+  {
+    predicate: (_action, state, previousState) =>
+      selectHasTestFailed(state) && !selectHasTestFailed(previousState),
+    effect: (_action, {dispatch, extra: {vibration}}) => {
+      vibration.vibrate();
+      dispatch(markTestFailed());
+    },
+  },
   // During the test the technician's eyes and hands are on the gate.
   {
     predicate: (_action, state, previousState) =>
-      selectPassedStepCount(state) > selectPassedStepCount(previousState) ||
-      (selectHasTestFailed(state) && !selectHasTestFailed(previousState)),
+      selectPassedStepCount(state) > selectPassedStepCount(previousState),
     effect: (_action, {extra: {vibration}}) => vibration.vibrate(),
   },
   {

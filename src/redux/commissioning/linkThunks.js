@@ -112,14 +112,17 @@ export const unlinkLock = () => async (dispatch, getState) => {
   return error ?? null;
 };
 
-/** An observation is no edit, so `updatedAt` and the project order stay. */
-const storeSyncStates = (serial, getSyncState) => (dispatch, getState) => {
+/**
+ * Sets `field` in every project that holds the lock. An observation is no edit,
+ * so `updatedAt` and the project order stay.
+ */
+const storeObservation = (serial, field, getValue) => (dispatch, getState) => {
   for (const projectData of selectProjects(getState())) {
     const device = findDeviceBySerial(projectData, serial);
-    const syncState = device && getSyncState(device);
-    if (device && syncState !== device.syncState) {
+    if (device && getValue(device) !== device[field]) {
+      const changes = {[field]: getValue(device)};
       dispatch(
-        storeValidProject(updateDevice(projectData, device.id, {syncState})),
+        storeValidProject(updateDevice(projectData, device.id, changes)),
       );
     }
   }
@@ -129,10 +132,19 @@ const storeSyncStates = (serial, getSyncState) => (dispatch, getState) => {
 export const refreshSyncStates = () => (dispatch, getState) => {
   const lock = selectConnectedLock(getState());
   dispatch(
-    storeSyncStates(lock.deviceInfo.serial, device =>
+    storeObservation(lock.deviceInfo.serial, 'syncState', device =>
       deriveSyncState(device, lock),
     ),
   );
 };
 
-export const markUnsynced = serial => storeSyncStates(serial, () => 'unsynced');
+export const markUnsynced = serial =>
+  storeObservation(serial, 'syncState', () => 'unsynced');
+
+/** Withdraws every earlier sign-off of the connected lock. */
+export const markTestFailed = () => (dispatch, getState) => {
+  const failedAt = new Date().toISOString();
+  dispatch(
+    storeObservation(selectSerial(getState()), 'testFailedAt', () => failedAt),
+  );
+};

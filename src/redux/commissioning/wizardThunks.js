@@ -5,7 +5,7 @@ import {pickConfig} from '../../domain/deviceConfig';
 import {deriveDeviceStatuses} from '../../domain/deviceStatus';
 import {getTestResults} from '../../domain/functionalTest';
 import {deriveSyncState} from '../../domain/linking';
-import {addRecord} from '../../domain/projectEdits';
+import {addRecord, updateDevice} from '../../domain/projectEdits';
 import {isIncompleteNetwork} from '../../domain/topology';
 import {selectLiveTelemetry} from '../connection/telemetrySlice';
 import {selectKnownDevices} from '../projects/knownDevicesSlice';
@@ -63,7 +63,10 @@ const storeRecord = fields => async (dispatch, getState) => {
       deviceName: device.name,
     });
   }
-  const signed = addRecord(projectData, createRecordFields(getState(), fields));
+  const signed = addRecord(
+    updateDevice(projectData, device.id, {testFailedAt: null}),
+    createRecordFields(getState(), fields),
+  );
   const {status, error} = await dispatch(saveProject(signed));
   if (status === 'rejected') {
     throw new AppError(error.code, 'project rejected', error.params);
