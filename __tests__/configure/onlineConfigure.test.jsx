@@ -148,6 +148,16 @@ test('without a read-back, no field claims a value for the lock', async () => {
   expect(screen.queryByText(/^On the lock/)).toBeNull();
 });
 
+test('reading the lock again reports a failed read', async () => {
+  const {lock} = await openWithEdit();
+  lock.setBehavior({forcedStatuses: {readConfig: STATUS.storageFailure}});
+  await writeAndWait('Read the lock again');
+
+  await press('Read the lock again');
+
+  expect(screen.getByText(/^The lock could not be read\./)).toBeVisible();
+});
+
 test('leaving with an unwritten edit asks first', async () => {
   await openWithEdit();
 

@@ -182,6 +182,30 @@ export const scenes = {
     await captureEnd(app, capture, 'write-unconfirmed');
   },
 
+  lostResponses: async (app, capture) => {
+    await openConfigure(app);
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+      writeResponseFault: 'drop',
+    });
+    await writeAndWait(app, 'Written and verified');
+    await captureEnd(app, capture, 'write-unacknowledged');
+    await app.fill('Release delay', '500');
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+      writeResponseFault: null,
+      forcedStatuses: {readConfig: 3},
+    });
+    await writeAndWait(app, 'Read the lock again');
+    await captureEnd(app, capture, 'write-no-read-back');
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {forcedStatuses: {}});
+    await app.press('Read the lock again');
+    await app.waitForText('The lock was read again');
+    await captureEnd(app, capture, 'write-read-again');
+    await callLock(app, SLAVE_SERIAL, 'setBehavior', {isTelemetryPaused: true});
+    await app.getByText('Connected').waitFor({state: 'hidden'});
+    await writeAndWait(app, 'Secure the gate before writing');
+    await captureEnd(app, capture, 'write-no-telemetry');
+  },
+
   liveNetwork: async (app, capture) => {
     await importSample(app, 'Line 3.json', 'Close');
     await callLock(app, SLAVE_SERIAL, 'setGate', 'open');
@@ -220,5 +244,9 @@ export const scenes = {
     });
     await app.waitForText('No other lock on the bus');
     await capture('live-empty-bus');
+    await callLock(app, MASTER_SERIAL, 'setConfig', {role: 'standalone'});
+    await callLock(app, MASTER_SERIAL, 'dropLink');
+    await app.waitForText('This lock is not a master');
+    await capture('live-not-master');
   },
 };

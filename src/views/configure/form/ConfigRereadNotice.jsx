@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -5,6 +6,7 @@ import {findDifferingFields} from '../../../domain/deviceConfig';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import {readDeviceConfig} from '../../../redux/deviceWrite/deviceReadThunks';
 import Button from '../../components/Button';
+import FieldError from '../../components/FieldError';
 import Notice from '../../components/Notice';
 
 /**
@@ -16,16 +18,29 @@ const ConfigRereadNotice = ({sent, deviceConfig}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const isLinkUp = useSelector(selectIsLinkUp);
+  const [readStatus, setReadStatus] = useState('idle');
+
+  const handleRead = async () => {
+    setReadStatus('reading');
+    const config = await dispatch(readDeviceConfig());
+    setReadStatus(config ? 'idle' : 'failed');
+  };
 
   if (!deviceConfig) {
     return (
       isLinkUp && (
-        <Button
-          variant="tonal"
-          icon="refresh"
-          label={t('write.reread.action')}
-          onPress={() => dispatch(readDeviceConfig())}
-        />
+        <>
+          <Button
+            variant="tonal"
+            icon="refresh"
+            label={t('write.reread.action')}
+            isBusy={readStatus === 'reading'}
+            onPress={handleRead}
+          />
+          {readStatus === 'failed' && (
+            <FieldError message={t('write.reread.failed')} />
+          )}
+        </>
       )
     );
   }
