@@ -1,67 +1,10 @@
-import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
-import {
-  createSampleSite,
-  FACTORY_NEW_SERIAL,
-  FIRST_SLAVE_SERIAL,
-  MASTER_SERIAL,
-  SECOND_SLAVE_SERIAL,
-} from '../../dev/simulator/sampleSite';
-import {createMemoryAdapters} from '../../dev/standIns/createMemoryAdapters';
 import {STATUS} from '../../src/protocol/constants';
 import {selectIsLinkUp} from '../../src/redux/connection/connectionSlice';
-import {
-  connectDevice,
-  identifyDevice,
-} from '../../src/redux/connection/connectionThunks';
-import {createAppStore} from '../../src/redux/createAppStore';
-import {selectIsUnsynced} from '../../src/redux/deviceWrite/deviceWriteSlice';
-import {
-  writeDeviceConfig,
-  writeDeviceNodeTable,
-} from '../../src/redux/deviceWrite/deviceWriteThunks';
-import {startApp} from '../../src/redux/startApp';
+import {identifyDevice} from '../../src/redux/connection/connectionThunks';
+import {writeDeviceConfig} from '../../src/redux/deviceWrite/deviceWriteThunks';
+import {connectToMaster, NEW_DELAY_MS, settlePromise} from './writeSupport';
 
-// Longer than a request timeout, its read-back and a reconnect.
-const SETTLE_MS = 15000;
 const OLD_DELAY_MS = 500;
-const NEW_DELAY_MS = 1500;
-
-const NEW_TABLE = [
-  {serial: FIRST_SLAVE_SERIAL, nodeAddress: 5},
-  {serial: FACTORY_NEW_SERIAL, nodeAddress: 3},
-];
-
-const settlePromise = async promise => {
-  await jest.advanceTimersByTimeAsync(SETTLE_MS);
-  return promise;
-};
-
-const connectToMaster = async lockOptions => {
-  const site = createSampleSite({locks: {[MASTER_SERIAL]: lockOptions}});
-  const lock = site.getLock(MASTER_SERIAL);
-  const {dispatch, getState} = createAppStore({
-    ...createMemoryAdapters({phone: site.phone}),
-    deviceLink: createFakeDeviceLink(site),
-  });
-  await settlePromise(dispatch(startApp()));
-  await settlePromise(dispatch(connectDevice(lock)));
-
-  return {
-    site,
-    lock,
-    dispatch,
-    getState,
-    writeConfig: (changes = {releaseDelayMs: NEW_DELAY_MS}) =>
-      settlePromise(
-        dispatch(writeDeviceConfig({...lock.getConfig(), ...changes})),
-      ),
-    writeTable: table =>
-      settlePromise(dispatch(writeDeviceNodeTable(table, lock.getNodeTable()))),
-    countWrites: (name = 'writeConfig') => lock.getReceivedFrameCount(name),
-    isUnsynced: (target = 'config') =>
-      selectIsUnsynced(getState(), MASTER_SERIAL, target),
-  };
-};
 
 describe('a config write', () => {
   test('to a secured lock is stored and verified by its read-back', async () => {
@@ -265,57 +208,5 @@ describe('a config write', () => {
 
     expect(result.error.code).toBe('writeNeedsLink');
     expect(countWrites()).toBe(0);
-  });
-});
-
-describe('a node table write', () => {
-  test('replaces the table of the master and is verified', async () => {
-    const {lock, writeTable} = await connectToMaster();
-
-    const result = await writeTable(NEW_TABLE);
-
-    expect(result.status).toBe('verified');
-    expect(lock.getNodeTable()).toEqual(NEW_TABLE);
-  });
-
-  test('is not sent while the gate of the master is open', async () => {
-    const {writeTable, countWrites} = await connectToMaster({gate: 'open'});
-
-    const result = await writeTable(NEW_TABLE);
-
-    expect(result.error.code).toBe('gateNotSecured');
-    expect(countWrites('writeNetwork')).toBe(0);
-  });
-
-  test('fails while the gate of a changed slave is open', async () => {
-    const {site, writeTable} = await connectToMaster();
-    site.getLock(SECOND_SLAVE_SERIAL).setGate('open');
-
-    const result = await writeTable(NEW_TABLE);
-
-    expect(result.error.code).toBe('networkNotSecured');
-  });
-
-  test('that is acknowledged but ignored names the differing nodes', async () => {
-    const {lock, writeTable, isUnsynced} = await connectToMaster();
-    lock.setBehavior({isNetworkWriteIgnored: true});
-
-    const result = await writeTable(NEW_TABLE);
-
-    expect(result.differences).toEqual([
-      FIRST_SLAVE_SERIAL,
-      FACTORY_NEW_SERIAL,
-      SECOND_SLAVE_SERIAL,
-    ]);
-    expect(isUnsynced('network')).toBe(true);
-  });
-
-  test('is not sent without a slave', async () => {
-    const {writeTable, countWrites} = await connectToMaster();
-
-    const result = await writeTable([]);
-
-    expect(result.error.code).toBe('nodeTableInvalid');
-    expect(countWrites('writeNetwork')).toBe(0);
   });
 });
