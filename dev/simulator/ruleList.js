@@ -51,5 +51,5 @@ export const createRuleList = () => {
     return undefined;
   };
 
-  return {addRule, findRule, clear: () => entries.clear()};
+  return {addRule, findRule};
 };

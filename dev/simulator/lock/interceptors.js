@@ -25,7 +25,6 @@ export const createLinkRules = () => {
   return {
     addRule: rule => lists[rule.direction].addRule(rule),
     findRule: (direction, subject) => lists[direction].findRule(subject),
-    clear: () => Object.values(lists).forEach(list => list.clear()),
   };
 };
 

@@ -58,8 +58,6 @@ const DEFAULT_BEHAVIOR = {
   forcedStatuses: {},
   /** Delays before execution, by request name: `{writeConfig: 5000}`. */
   requestDelaysMs: {},
-  /** false: slow and waiting requests get no `inProgress` responses. */
-  sendsInProgress: true,
 
   maxChunkSize: 502,
   windowSize: 12,

@@ -21,11 +21,8 @@ export const createRequestQueue = (state, executeRequest) => {
   const respond = ({request, send}, {status, fields}) =>
     send({name: request.name, requestId: request.requestId, status, fields});
 
-  const sendInProgress = () => {
-    if (state.behavior.sendsInProgress) {
-      entries.forEach(entry => respond(entry, {status: STATUS.inProgress}));
-    }
-  };
+  const sendInProgress = () =>
+    entries.forEach(entry => respond(entry, {status: STATUS.inProgress}));
 
   const handleResult = result => {
     if (result.finish && result.durationMs === 0) {

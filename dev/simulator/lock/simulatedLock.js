@@ -90,10 +90,6 @@ export const createSimulatedLock = ({
     /** @type {(rule: import('./interceptors').LinkRule) => import('../ruleList').RuleHandle} */
     interceptFrames: peripheral.frameRules.addRule,
     interceptPackets: peripheral.packetRules.addRule,
-    clearInterceptors: () => {
-      peripheral.frameRules.clear();
-      peripheral.packetRules.clear();
-    },
     /** Sends any `{type, payload}` to the connected phone. */
     sendFrame: frame =>
       peripheral.getSession().sendFrameBytes(encodeFrame(frame)),
