@@ -147,7 +147,6 @@ export const commissioningSlice = createSlice({
       .addCase(localDataCleared, () => initialState);
   },
   selectors: {
-    selectChosenProjectId: state => state.chosenProjectId,
     selectModelAdoptedDeviceId: state => state.modelAdoptedDeviceId,
     selectNextDeviceId: state => state.nextDeviceId,
     selectWizardStep: state => state.wizard.step,
@@ -173,7 +172,6 @@ export const {
 } = commissioningSlice.actions;
 
 export const {
-  selectChosenProjectId,
   selectModelAdoptedDeviceId,
   selectNextDeviceId,
   selectWizardStep,
@@ -216,13 +214,8 @@ export const selectActiveLink = state => {
   if (links.length === 1) {
     return links[0];
   }
-  const projectId = selectChosenProjectId(state);
-  return links.find(link => link.projectData.project.id === projectId) ?? null;
+  const {chosenProjectId} = commissioningSlice.selectSlice(state);
+  return (
+    links.find(link => link.projectData.project.id === chosenProjectId) ?? null
+  );
 };
-
-/** @returns {{projectId: string, deviceId: string}|null} The ids of the active link. */
-export const selectLinkedDevice = createSelector(
-  [selectActiveLink],
-  link =>
-    link && {projectId: link.projectData.project.id, deviceId: link.device.id},
-);

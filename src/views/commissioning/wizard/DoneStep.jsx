@@ -1,7 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
+import {spacing} from '../../../assets/theme';
 import {
   countSignedOff,
   deriveDeviceStatuses,
@@ -97,7 +99,7 @@ const DoneStep = ({link: {projectData, device}}) => {
             title={t('wizard.done.nextDevice')}
             detail={nextDevice.serial}
           />
-          <Card isFlush>
+          <Card isFlush style={styles.nextDevice}>
             <DeviceRow device={nextDevice} status={statuses[nextDevice.id]} />
           </Card>
         </>
@@ -105,5 +107,9 @@ const DoneStep = ({link: {projectData, device}}) => {
     </DeviceScreen>
   );
 };
+
+const styles = StyleSheet.create({
+  nextDevice: {paddingRight: spacing.md},
+});
 
 export default DoneStep;
