@@ -7,6 +7,7 @@ import {restoreSampleSite, serializeSite} from '../simulator/siteSnapshot';
 import {createBrowserAdapters} from '../standIns/browser/createBrowserAdapters';
 import PreviewSimulator from './PreviewSimulator';
 import {chooseFile} from './chooseFile';
+import {setFontScale} from './fontScale';
 import './preview.css';
 
 const SITE_KEY = 'simulatedSite';
@@ -24,7 +25,7 @@ const adapters = {
 const store = createAppStore(adapters);
 
 // For the Chromium tests, the screenshot scenes and the browser console.
-window.preview = {site, adapters, store};
+window.preview = {site, adapters, store, setFontScale};
 
 createRoot(document.getElementById('phone')).render(<App store={store} />);
 createRoot(document.getElementById('simulator')).render(

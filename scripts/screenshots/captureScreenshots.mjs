@@ -1,5 +1,5 @@
 /**
- * Usage: npm run screenshots -- [feature [scene]]
+ * Usage: [VARIANTS=en-390,de-large] npm run screenshots -- [feature [scene]]
  *
  * Each file in scenes/ exports `scenes`: `{name: async (app, capture) => {}}`.
  * A scene drives a fresh install in English. `capture(name)` shoots the current
@@ -12,11 +12,13 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import {PHONE_VIEWPORT, startPreview} from '../browser/startPreview.mjs';
 import {writeContactSheets} from './contactSheets.mjs';
 import {findTextDefects} from './findTextDefects.mjs';
+import {scaleText} from './scaleText.mjs';
 
 const SCENES_DIRECTORY = new URL('./scenes/', import.meta.url);
 const OUTPUT_DIRECTORY = 'screenshots';
 const START_TIME = new Date('2027-01-11T09:41:00Z');
-const LAYOUT_DELAY_MS = 250;
+const RESIZE_DELAY_MS = 50;
+const LAYOUT_DELAY_MS = 150;
 
 const REGULAR = {viewport: PHONE_VIEWPORT, columnCount: 5, rowCount: 1};
 const SMALL = {
@@ -24,19 +26,47 @@ const SMALL = {
   columnCount: 6,
   rowCount: 2,
 };
-const VARIANTS = [
-  {id: 'en-390', language: 'en', ...REGULAR},
+const DEFAULT_VARIANT = {id: 'en-390', language: 'en', ...REGULAR};
+const ALL_VARIANTS = [
+  DEFAULT_VARIANT,
   {id: 'de-390', language: 'de', ...REGULAR},
   {id: 'de-320', language: 'de', ...SMALL},
   {id: 'en-320', language: 'en', ...SMALL},
+  {id: 'de-large', language: 'de', fontScale: 2, ...REGULAR},
 ];
 
-const applyVariant = async (app, {language, viewport}) => {
+const getVariant = id => {
+  const variant = ALL_VARIANTS.find(candidate => candidate.id === id);
+  if (!variant) {
+    const knownIds = ALL_VARIANTS.map(candidate => candidate.id);
+    throw new Error(`unknown variant: id=${id} knownIds=${knownIds}`);
+  }
+  return variant;
+};
+
+const VARIANTS =
+  process.env.VARIANTS?.split(',').map(getVariant) ?? ALL_VARIANTS;
+
+const applyVariant = async (app, {language, viewport, fontScale = 1}) => {
+  await app.evaluatePreview(
+    ({store, setFontScale}, settings) => {
+      setFontScale(settings.fontScale);
+      store.dispatch({
+        type: 'settings/systemLanguageDetected',
+        payload: settings.language,
+      });
+    },
+    {language, fontScale},
+  );
+  // Only a resize publishes the font scale, and two variants can share a size.
+  await app.page.setViewportSize({...viewport, height: viewport.height + 1});
+  await sleep(RESIZE_DELAY_MS);
   await app.page.setViewportSize(viewport);
-  await app.evaluatePreview(({store}, payload) => {
-    store.dispatch({type: 'settings/systemLanguageDetected', payload});
-  }, language);
+  await sleep(RESIZE_DELAY_MS);
+  await app.page.evaluate(scaleText, fontScale);
   await sleep(LAYOUT_DELAY_MS);
+  // Lists mount other rows once they have measured the scaled ones.
+  await app.page.evaluate(scaleText, fontScale);
 };
 
 const runScene = async (preview, scene, directory, shots) => {
@@ -53,7 +83,7 @@ const runScene = async (preview, scene, directory, shots) => {
         console.warn(`  ${name} ${variant.id}: ${defect}`);
       }
     }
-    await applyVariant(app, VARIANTS[0]);
+    await applyVariant(app, DEFAULT_VARIANT);
   };
 
   try {
