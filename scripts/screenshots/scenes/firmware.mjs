@@ -190,6 +190,26 @@ export const scenes = {
     await capture('result-dialog');
   },
 
+  rareStates: async (app, capture) => {
+    await app.evaluatePreview(({site, adapters}, serial) => {
+      site.getLock(serial).getRunningImage().version = '2.4.0';
+      adapters.files.writeStoredFile = () => Promise.reject(new Error('full'));
+    }, SERIAL);
+    await install(app);
+    await capture('same-version-confirmation');
+    await app.press('Replace');
+    await waitForPercent(app, '[1-5]\\d');
+    await updatePhone(app, {adapterState: 'PoweredOff'});
+    await app.waitForText('Switch Bluetooth on');
+    await capture('bluetooth-off-and-storage-full');
+    await updatePhone(app, {adapterState: 'PoweredOn'});
+    await reloadApp(app);
+    await app.press('Continue');
+    await app.page.clock.fastForward(6 * MINUTE_MS);
+    await app.waitForText(/more than 5 minutes ago/);
+    await capture('interrupted-expired');
+  },
+
   interrupted: async (app, capture) => {
     await install(app);
     await waitForPercent(app, '[4-7]\\d');
