@@ -20,6 +20,14 @@ describe('a config write', () => {
     });
   });
 
+  test('sends an imported name as it is, so that the lock matches the plan', async () => {
+    const {lock, writeConfig} = await connectToMaster();
+
+    await writeConfig({name: 'Front gate '});
+
+    expect(lock.getConfig().name).toBe('Front gate ');
+  });
+
   test.each([
     ['an open gate', {gate: 'open'}],
     ['an unknown gate state', {gate: 'unknown'}],

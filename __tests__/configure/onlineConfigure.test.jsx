@@ -176,3 +176,69 @@ test('leaving after a verified write does not ask', async () => {
   expect(screen.getByRole('button', {name: 'Configure'})).toBeVisible();
   expect(screen.queryByText('Discard changes?')).toBeNull();
 });
+
+test('an unedited field is written as the lock holds it after a link drop', async () => {
+  const {lock} = await openWithEdit();
+  await changeSite(() => lock.dropLink());
+  lock.setConfig({underVoltageV: 22});
+  await advanceTime(RECONNECT_MS);
+
+  await writeAndWait(VERIFIED_TEXT);
+
+  expect(lock.getConfig()).toMatchObject({
+    releaseDelayMs: 1500,
+    underVoltageV: 22,
+  });
+});
+
+test('a confirmed write has the values that were read while its dialog was open', async () => {
+  const {lock} = await openOnMaster('Configure');
+  await press(/^Fail-safe/, 'radio');
+  await writeAndWait('Fail-secure to Fail-safe');
+  await changeSite(() => lock.dropLink());
+  lock.setConfig({underVoltageV: 22});
+  await advanceTime(RECONNECT_MS);
+
+  await press('Change and write');
+
+  expect(lock.getConfig()).toMatchObject({
+    lockMode: 'failSafe',
+    underVoltageV: 22,
+  });
+});
+
+test('the form follows settings that the lock reports as changed', async () => {
+  const {lock} = await openOnMaster('Configure');
+
+  await changeSite(() => {
+    lock.setConfig({releaseDelayMs: 900});
+    lock.addEvent({code: 'I302'});
+  });
+
+  expect(getDelayInput()).toHaveDisplayValue('900');
+});
+
+test('a verified write is no longer confirmed once the lock holds other settings', async () => {
+  const {lock} = await openWithEdit();
+  await writeAndWait(VERIFIED_TEXT);
+
+  await changeSite(() => lock.dropLink());
+  lock.setConfig({releaseDelayMs: 900});
+  await advanceTime(RECONNECT_MS);
+
+  expect(getDelayInput()).toHaveDisplayValue('900');
+  expect(screen.queryByText(VERIFIED_TEXT)).toBeNull();
+});
+
+test('leaving during a write asks first, and the write still completes', async () => {
+  const {lock} = await openWithEdit();
+  lock.setBehavior({requestDelaysMs: {writeConfig: 4000}});
+  await writeAndWait('Writing…');
+
+  await press('Go back');
+  await press('Leave');
+  await advanceTime(4000);
+
+  expect(screen.getByRole('button', {name: 'Configure'})).toBeVisible();
+  expect(lock.getConfig().releaseDelayMs).toBe(1500);
+});

@@ -18,6 +18,8 @@ test.each([
   [{inputType: 'ossd'}, {inputType: 'singleChannel'}, ['inputType']],
   [{inputType: 'singleChannel'}, {inputType: 'singleChannel'}, []],
   [{inputType: 'singleChannel'}, {inputType: 'dualChannel'}, []],
+  [{role: 'master'}, {role: 'standalone'}, ['role']],
+  [{role: 'standalone'}, {role: 'master'}, []],
   [{releaseDelayMs: 0}, {releaseDelayMs: 500}, []],
 ])('a change from %j to %j needs confirming for %j', (from, to, expected) => {
   expect(

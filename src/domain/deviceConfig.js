@@ -120,23 +120,24 @@ export const checkConfigRules = (config, voltageRange, context) => {
   }
 };
 
-const createFormSchema = (extraShape, voltageRange) =>
-  createObjectSchema({
-    ...CONFIG_SHAPE,
-    name: createTrimmedSchema(CONFIG_SHAPE.name),
-    ...extraShape,
-  }).superRefine((config, context) =>
-    checkConfigRules(config, voltageRange, context),
+const createSchemaWithRules = (extraShape, voltageRange) =>
+  createObjectSchema({...CONFIG_SHAPE, ...extraShape}).superRefine(
+    (config, context) => checkConfigRules(config, voltageRange, context),
   );
 
+const typedNameSchema = createTrimmedSchema(CONFIG_SHAPE.name);
+
 /**
- * Validates a Config, for online Configure and before a write. Numeric fields
- * are numbers; the name is trimmed.
+ * Validates a Config before a write, and changes no value.
  *
  * @param {import('./limits').VoltageRange} [voltageRange] Pass `deviceInfo`.
  */
 export const createConfigSchema = (voltageRange = DEFAULT_VOLTAGE_RANGE) =>
-  createFormSchema({}, voltageRange);
+  createSchemaWithRules({}, voltageRange);
+
+/** Validates online Configure: a Config whose name is trimmed. */
+export const createConfigFormSchema = voltageRange =>
+  createSchemaWithRules({name: typedNameSchema}, voltageRange);
 
 /**
  * Validates offline Configure: a Config plus `model` (blank becomes null) and
@@ -148,8 +149,9 @@ export const createConfigSchema = (voltageRange = DEFAULT_VOLTAGE_RANGE) =>
 export const createPlannedConfigSchema = (
   voltageRange = DEFAULT_VOLTAGE_RANGE,
 ) =>
-  createFormSchema(
+  createSchemaWithRules(
     {
+      name: typedNameSchema,
       model: createTrimmedSchema(modelSchema)
         .nullable()
         .transform(model => model || null),

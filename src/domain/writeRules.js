@@ -10,10 +10,13 @@ export const isGateSecured = telemetry =>
 /**
  * The changes between two Configs that the user has to confirm before a write.
  *
- * @returns {('lockMode'|'inputType')[]}
+ * @returns {('role'|'lockMode'|'inputType')[]}
  */
 export const findCriticalChanges = (current, next) => {
   const fields = [];
+  if (current.role === 'master' && next.role !== 'master') {
+    fields.push('role');
+  }
   if (next.lockMode !== current.lockMode) {
     fields.push('lockMode');
   }

@@ -1,5 +1,6 @@
 import {initializeCommissioning} from './commissioning/initializeCommissioning';
 import {initializeConnection} from './connection/initializeConnection';
+import {initializeDeviceWrite} from './deviceWrite/initializeDeviceWrite';
 import {initializeDiagnostics} from './diagnostics/initializeDiagnostics';
 import {initializeFirmware} from './firmware/initializeFirmware';
 import {initializeProjects} from './projects/initializeProjects';
@@ -23,6 +24,7 @@ export const startApp = () => async (dispatch, getState) => {
   await Promise.all([
     dispatch(initializeSettings()),
     dispatch(initializeConnection()),
+    dispatch(initializeDeviceWrite()),
     dispatch(initializeProjects()),
     dispatch(initializeFirmware()),
     dispatch(initializeDiagnostics()),

@@ -1,13 +1,11 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
 
 import {
-  createConfigSchema,
+  createConfigFormSchema,
   findDifferingFields,
 } from '../../../domain/deviceConfig';
 import {findCriticalChanges} from '../../../domain/writeRules';
-import {selectIsWriting} from '../../../redux/deviceWrite/deviceWriteSlice';
 import {writeDeviceConfig} from '../../../redux/deviceWrite/deviceWriteThunks';
 import DeviceScreen from '../../connection/DeviceScreen';
 import CriticalChangeDialog from '../write/CriticalChangeDialog';
@@ -19,36 +17,36 @@ import {useDeviceWrite, WRITE_RESULT_KEY} from '../write/useDeviceWrite';
 import ConfigForm from './ConfigForm';
 import ConfigRereadNotice from './ConfigRereadNotice';
 import {useConfigForm} from './useConfigForm';
+import {useDeviceValues} from './useDeviceValues';
 
 /** Online Configure for one lock. `deviceConfig` is its latest read. */
 const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
   const {t} = useTranslation();
-  const isWriting = useSelector(selectIsWriting);
   const form = useConfigForm({
-    createSchema: createConfigSchema,
+    createSchema: createConfigFormSchema,
     voltageRange: deviceInfo,
     defaultValues: deviceConfig,
   });
   const {result, runWrite} = useDeviceWrite(form.scrollToTarget);
-  const [configToConfirm, setConfigToConfirm] = useState(null);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [configBeforeWrite, setConfigBeforeWrite] = useState(null);
 
   const hasEdits = findDifferingFields(deviceConfig, form.values).length > 0;
+  const isResultOutdated =
+    result?.status === 'verified' &&
+    findDifferingFields(result.readBack, form.values).length > 0;
   const lacksReadBack = result?.status === 'failed' && !result.readBack;
   // Each read yields a new object, so the same one means no read since the write.
   const knownConfig =
     lacksReadBack && deviceConfig === configBeforeWrite ? null : deviceConfig;
 
-  // After a failed write the form keeps what was sent, not what the lock stored.
-  const followDevice = useEffectEvent(config => {
-    if (!form.isDirty && !isWriting && result?.status !== 'failed') {
-      form.resetForm(config);
-    }
-  });
-  useEffect(() => followDevice(deviceConfig), [deviceConfig]);
+  // From Write until it is verified or refused, the form keeps what was sent.
+  const keepsSentValues = result
+    ? result.status === 'failed'
+    : configBeforeWrite !== null;
+  useDeviceValues(form, deviceConfig, !keepsSentValues);
 
   const writeConfig = config => {
-    setConfigToConfirm(null);
     setConfigBeforeWrite(deviceConfig);
     // Shows the trimmed name that is sent, which the read-back is compared with.
     form.changeFields({name: config.name});
@@ -57,8 +55,14 @@ const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
 
   const handleValidConfig = config =>
     findCriticalChanges(deviceConfig, config).length > 0
-      ? setConfigToConfirm(config)
+      ? setIsConfirming(true)
       : writeConfig(config);
+
+  // Submits again, because a read can change the form while the dialog is open.
+  const handleConfirm = () => {
+    setIsConfirming(false);
+    form.submitForm(writeConfig);
+  };
 
   const getRoleFields = role => ({
     nodeAddress: role === deviceConfig.role ? deviceConfig.nodeAddress : null,
@@ -80,18 +84,18 @@ const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
         ref={form.createTargetRef(WRITE_RESULT_KEY)}
         target="config"
         result={result}
-        hasEdits={hasEdits}>
+        isOutdated={isResultOutdated}>
         {lacksReadBack && (
           <ConfigRereadNotice sent={result.sent} deviceConfig={knownConfig} />
         )}
       </WriteOutcome>
       <WriteLeaveGuard hasEdits={hasEdits} />
-      {configToConfirm && (
+      {isConfirming && (
         <CriticalChangeDialog
           currentConfig={deviceConfig}
-          nextConfig={configToConfirm}
-          onConfirm={() => writeConfig(configToConfirm)}
-          onCancel={() => setConfigToConfirm(null)}
+          nextConfig={form.values}
+          onConfirm={handleConfirm}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </DeviceScreen>

@@ -41,7 +41,7 @@ export const useConfigForm = ({
     () => zodResolver(createSchema(voltageRange)),
     [createSchema, voltageRange],
   );
-  const {control, formState, handleSubmit, reset, setValue, trigger} = useForm({
+  const {control, formState, handleSubmit, setValue, trigger} = useForm({
     resolver,
     defaultValues,
   });
@@ -93,6 +93,5 @@ export const useConfigForm = ({
     changeFields,
     getErrorText,
     submitForm,
-    resetForm: reset,
   };
 };

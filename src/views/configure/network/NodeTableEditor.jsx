@@ -52,6 +52,9 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
   const table = createNodeTable(nodes, edits);
   const deviceTable = createNodeTable(nodes);
   const hasEdits = findDifferingSerials(table, deviceTable).length > 0;
+  const isResultOutdated =
+    result?.status === 'verified' &&
+    findDifferingSerials(result.sent.nodes, table).length > 0;
   const errors = findNodeErrors(master, table, getName);
   const invalidSerials = Object.keys(errors);
 
@@ -123,7 +126,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         ref={createTargetRef(WRITE_RESULT_KEY)}
         target="network"
         result={result}
-        hasEdits={hasEdits}
+        isOutdated={isResultOutdated}
         getNodeName={getName}
       />
       <WriteLeaveGuard hasEdits={hasEdits} />

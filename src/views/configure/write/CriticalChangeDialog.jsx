@@ -27,7 +27,9 @@ const CriticalChangeDialog = ({
             from: t(`values.${field}.${currentConfig[field]}`),
             to: t(`values.${field}.${nextConfig[field]}`),
           })}
-          message={t(`write.critical.consequence.${nextConfig[field]}`)}
+          message={t(
+            `write.critical.consequence.${field === 'role' ? field : nextConfig[field]}`,
+          )}
         />
       ))}
     </ConfirmDialog>

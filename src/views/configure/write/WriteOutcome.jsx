@@ -6,22 +6,23 @@ import Notice from '../../components/Notice';
 import WriteFailure from './WriteFailure';
 
 /**
- * The latest WriteResult, below a form. A confirmation ends with the next edit.
+ * The latest WriteResult, below a form.
  *
  * @param {'config'|'network'} props.target
+ * @param {boolean} props.isOutdated The form no longer shows what was verified.
  */
 const WriteOutcome = ({
   ref,
   target,
   result,
-  hasEdits,
+  isOutdated,
   getNodeName,
   children,
 }) => {
   const {t} = useTranslation();
   const isVerified = result?.status === 'verified';
 
-  if (!result || (isVerified && hasEdits)) {
+  if (!result || isOutdated) {
     return null;
   }
 
