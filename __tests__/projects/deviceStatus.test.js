@@ -3,7 +3,11 @@ import {
   countSignedOff,
   deriveDeviceStatuses,
 } from '../../src/domain/deviceStatus';
-import {findDevice, updateDevice} from '../../src/domain/projectEdits';
+import {
+  assignMaster,
+  findDevice,
+  updateDevice,
+} from '../../src/domain/projectEdits';
 import {
   buildNetworkProject,
   buildProject,
@@ -77,6 +81,22 @@ test('a record without a device id belongs to the device with its serial', () =>
   });
 
   expect(getStatus(projectData)).toBe('signedOff');
+});
+
+test('a slave that moves to another master at the same address needs a retest', () => {
+  const signedOff = signOff(buildNetworkProject());
+
+  const moved = assignMaster(signedOff, 'Hatch', 'Main');
+
+  expect(getStatus(moved)).toBe('retestNeeded');
+});
+
+test('a record whose snapshot lacks a setting is no sign-off', () => {
+  const projectData = updateRecord(signOff(buildNetworkProject()), {
+    configSnapshot: {name: 'A'},
+  });
+
+  expect(getStatus(projectData)).toBe('retestNeeded');
 });
 
 test('a record of a failed test is no sign-off', () => {

@@ -86,15 +86,65 @@ test('a file without the optional fields gets their defaults', () => {
     ['model', 'syncState', 'testFailedAt', 'voltageRange'].forEach(
       key => delete device[key],
     );
-    ['deviceConfigId', 'model', 'firmwareVersion', 'appVersion'].forEach(
-      key => delete record[key],
-    );
+    [
+      'deviceConfigId',
+      'masterId',
+      'model',
+      'firmwareVersion',
+      'appVersion',
+    ].forEach(key => delete record[key]);
   });
 
   const {devices, commissioning} = parseText(text).projectData;
 
   expect(devices[0]).toMatchObject({model: null, syncState: 'unknown'});
   expect(commissioning[0]).toMatchObject({deviceConfigId: null, model: null});
+});
+
+test('a snapshot can hold only some of the settings', () => {
+  const text = editFixture(({commissioning: [record]}) => {
+    record.configSnapshot = {releaseDelayMs: 500};
+  });
+
+  const [record] = parseText(text).projectData.commissioning;
+
+  expect(record.configSnapshot).toEqual({releaseDelayMs: 500});
+});
+
+test.each([
+  '2026-09-12T09:30:00+02:00',
+  '2026-09-12T07:30:00.1234567Z',
+  '2026-09-12T07:30:00',
+])('the time %s is accepted', signedAt => {
+  const text = editFixture(({commissioning: [record]}) => {
+    record.signedAt = signedAt;
+  });
+
+  expect(parseText(text).projectData.commissioning).toMatchObject([{signedAt}]);
+});
+
+test('gaps in sortIndex are closed', () => {
+  const text = editFixture(({devices}) =>
+    devices.forEach(device => (device.sortIndex = device.sortIndex * 10 + 10)),
+  );
+
+  const {devices} = parseText(text).projectData;
+
+  expect(devices.map(device => device.sortIndex)).toEqual([0, 1, 2, 3, 4]);
+});
+
+test("another tool's records are put oldest first", () => {
+  const text = editFixture(document => {
+    const record = {...document.commissioning[0], deviceConfigId: undefined};
+    document.commissioning = [
+      {...record, note: 'later', signedAt: '2026-09-12T08:00:00Z'},
+      {...record, note: 'earlier', signedAt: '2026-09-12T09:00:00+02:00'},
+    ];
+  });
+
+  const {commissioning} = parseText(text).projectData;
+
+  expect(commissioning.map(({note}) => note)).toEqual(['earlier', 'later']);
 });
 
 test('each unknown field is listed once and left out', () => {

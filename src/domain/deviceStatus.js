@@ -1,4 +1,4 @@
-import {findDifferingFields} from './deviceConfig';
+import {CONFIG_FIELDS, findDifferingFields} from './deviceConfig';
 
 /**
  * `incompleteNetwork` is a master without slaves, which cannot be signed off.
@@ -33,11 +33,17 @@ const hasFirmwareChanged = (record, knownDevice) =>
   knownDevice.firmwareVersion !== record.firmwareVersion &&
   Date.parse(knownDevice.lastSeenAt) >= Date.parse(record.signedAt);
 
+/** A partial snapshot does not show which settings were tested. */
+const hasTestedSettings = ({configSnapshot}, device) =>
+  CONFIG_FIELDS.every(field => field in configSnapshot) &&
+  findDifferingFields(configSnapshot, device).length === 0;
+
 const isRecordCurrent = (record, device, knownDevice) =>
   Object.values(record.testResults).every(Boolean) &&
   device.testFailedAt === null &&
   record.serial === device.serial &&
-  findDifferingFields(record.configSnapshot, device).length === 0 &&
+  (record.masterId === null || record.masterId === device.masterId) &&
+  hasTestedSettings(record, device) &&
   !hasFirmwareChanged(record, knownDevice);
 
 /**

@@ -9,6 +9,7 @@ export const booleanSchema = z.boolean('validation.booleanExpected');
 export const identifierSchema = stringSchema.min(1, 'validation.required');
 export const timestampSchema = z.iso.datetime({
   offset: true,
+  local: true,
   error: 'validation.timestampExpected',
 });
 

@@ -46,6 +46,7 @@ export const remapIds = ({project, devices, commissioning}) => {
       id: uuid.v4(),
       projectId,
       deviceConfigId: getNewId(record.deviceConfigId),
+      masterId: getNewId(record.masterId),
     })),
   };
 };

@@ -189,11 +189,16 @@ export const assignMaster = (
   );
 };
 
-/** @param {Object} fields A CommissioningRecord without `id` and `projectId`. */
+/** @param {Object} fields A CommissioningRecord without `id`, `projectId` and `masterId`. */
 export const addRecord = (projectData, fields) => ({
   ...projectData,
   commissioning: [
     ...projectData.commissioning,
-    {id: uuid.v4(), projectId: projectData.project.id, ...fields},
+    {
+      id: uuid.v4(),
+      projectId: projectData.project.id,
+      masterId: findDevice(projectData, fields.deviceConfigId).masterId,
+      ...fields,
+    },
   ],
 });

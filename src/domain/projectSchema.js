@@ -51,13 +51,15 @@ export const SCHEMA_VERSION = 1;
  * @property {string} id
  * @property {string} projectId
  * @property {string} serial
- * @property {import('./deviceConfig').Config} configSnapshot
+ * @property {import('./deviceConfig').Config} configSnapshot An imported one
+ *   can lack any field.
  * @property {{gateOpen: boolean, gateClose: boolean, lock: boolean}} testResults
  * @property {string} technician
  * @property {string} note
  * @property {string} signedAt ISO 8601.
- * @property {string|null} deviceConfigId This and the next three can be null
+ * @property {string|null} deviceConfigId This and the next four can be null
  *   in an imported record. The device can have been deleted since.
+ * @property {string|null} masterId The slave's master at the time.
  * @property {string|null} model
  * @property {string|null} firmwareVersion
  * @property {string|null} appVersion
@@ -132,7 +134,7 @@ const commissioningRecordSchema = createObjectSchema({
   projectId: identifierSchema,
   serial: identifierSchema,
   // The snapshot is what a lock reported, so the rules between fields do not apply.
-  configSnapshot: createObjectSchema(CONFIG_SHAPE),
+  configSnapshot: createObjectSchema(CONFIG_SHAPE).partial(),
   testResults: createObjectSchema({
     gateOpen: booleanSchema,
     gateClose: booleanSchema,
@@ -142,6 +144,7 @@ const commissioningRecordSchema = createObjectSchema({
   note: stringSchema,
   signedAt: timestampSchema,
   deviceConfigId: allowAbsent(identifierSchema),
+  masterId: allowAbsent(identifierSchema),
   model: allowAbsent(modelSchema),
   firmwareVersion: allowAbsent(stringSchema),
   appVersion: allowAbsent(stringSchema),

@@ -62,6 +62,18 @@ const collectUnknownFields = (input, known, prefix, paths) => {
 };
 
 /**
+ * This app names each record's device and appends in signing order, which holds
+ * even if a phone's clock was wrong. Another tool's records can be in any order.
+ */
+const sortRecords = records =>
+  records.some(record => record.deviceConfigId !== null)
+    ? records
+    : [...records].sort(
+        (first, second) =>
+          Date.parse(first.signedAt) - Date.parse(second.signedAt),
+      );
+
+/**
  * Reads an exported project as a new project: every id is replaced, everything
  * else is kept.
  *
@@ -85,7 +97,10 @@ export const parseProjectFile = bytes => {
     (first, second) => first.sortIndex - second.sortIndex,
   );
   return {
-    projectData: remapIds(setDevices(validData, sortedDevices)),
+    projectData: remapIds({
+      ...setDevices(validData, sortedDevices),
+      commissioning: sortRecords(validData.commissioning),
+    }),
     unknownFields,
   };
 };
