@@ -6,12 +6,12 @@ import {press, renderApp} from '../support/renderApp';
 import {buildNetworkProject} from './projectTestData';
 import {importText, renderWithProjects} from './renderWithProjects';
 
-test('a card shows name, site, sign-off count and modified date', async () => {
+test('a card shows name, site, device count, sign-off count and modified date', async () => {
   await renderWithProjects(createFullLineProject());
 
   expect(
     screen.getByRole('button', {
-      name: /^Press shop, Plant 2, 11 of 17 signed off, modified Today/,
+      name: /^Press shop, Plant 2, 17 devices · 11 of 17 signed off, modified Today/,
     }),
   ).toBeOnTheScreen();
 });

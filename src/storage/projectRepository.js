@@ -106,6 +106,9 @@ export const createProjectRepository = keyValueStore => {
         await replaceIndexEntry(id, [{id, name}]);
       }),
 
+    /** Resolves once every earlier write has ended. */
+    waitForWrites: () => queueTail,
+
     removeProject: projectId =>
       enqueueOperation(async () => {
         await keyValueStore.removeItem(getProjectKey(projectId));

@@ -3,8 +3,7 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 import {localDataCleared} from '../localDataCleared';
 
 const initialState = {
-  /** @type {'loading'|'loaded'|'failed'} */
-  loadStatus: 'loading',
+  hasLoadFailed: false,
   /** @type {Object<string, import('../../domain/projectSchema').ProjectData>} */
   byId: {},
   unreadableProjects: [],
@@ -26,10 +25,10 @@ export const projectsSlice = createSlice({
       state.unreadableProjects = unreadableProjects.filter(
         ({id}) => !state.byId[id],
       );
-      state.loadStatus = 'loaded';
+      state.hasLoadFailed = false;
     },
     projectsLoadFailed: state => {
-      state.loadStatus = 'failed';
+      state.hasLoadFailed = true;
     },
     projectSaved: (state, {payload: projectData}) => {
       state.byId[projectData.project.id] = projectData;
@@ -51,13 +50,10 @@ export const projectsSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(localDataCleared, () => ({
-      ...initialState,
-      loadStatus: 'loaded',
-    }));
+    builder.addCase(localDataCleared, () => initialState);
   },
   selectors: {
-    selectProjectsLoadStatus: state => state.loadStatus,
+    selectHasLoadFailed: state => state.hasLoadFailed,
     selectProjectsById: state => state.byId,
     /** @returns {import('../../domain/projectSchema').ProjectData|undefined} */
     selectProject: (state, projectId) => state.byId[projectId],
@@ -76,7 +72,7 @@ export const {
 } = projectsSlice.actions;
 
 export const {
-  selectProjectsLoadStatus,
+  selectHasLoadFailed,
   selectProjectsById,
   selectProject,
   selectUnreadableProjects,

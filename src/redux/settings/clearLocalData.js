@@ -6,11 +6,17 @@ import {settingsStorageFailed} from './settingsSlice';
 
 export const clearLocalData =
   () =>
-  async (dispatch, getState, {crashLog, files, keyValueStore}) => {
+  async (
+    dispatch,
+    getState,
+    {crashLog, files, keyValueStore, projectRepository},
+  ) => {
     if (selectIsUpdateRunning(getState())) {
       return;
     }
     await dispatch(disconnectDevice());
+    // A write that landed after `clear` would bring its project back.
+    await projectRepository.waitForWrites();
     try {
       await keyValueStore.clear();
       dispatch(localDataCleared());

@@ -31,10 +31,9 @@ const ProjectCard = ({projectData, onPress, onMenuPress}) => {
     signedOffCount,
     deviceCount,
   });
+  const countText = t('projects.deviceCount', {count: deviceCount});
   const summary =
-    signedOffCount > 0
-      ? progressText
-      : t('projects.deviceCount', {count: deviceCount});
+    signedOffCount > 0 ? `${countText} · ${progressText}` : countText;
   const time = formatRecentTime(updatedAt);
 
   return (

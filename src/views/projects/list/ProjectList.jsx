@@ -6,8 +6,8 @@ import {useSelector} from 'react-redux';
 
 import {spacing} from '../../../assets/theme';
 import {
+  selectHasLoadFailed,
   selectProjects,
-  selectProjectsLoadStatus,
   selectUnreadableProjects,
 } from '../../../redux/projects/projectsSlice';
 import {loadStoredData} from '../../../redux/projects/storageThunks';
@@ -22,7 +22,7 @@ import UnreadableProjectCard from './UnreadableProjectCard';
 /** The project cards with their menus. `header` scrolls with them. */
 const ProjectList = ({header, onOpen}) => {
   const {t} = useTranslation();
-  const loadStatus = useSelector(selectProjectsLoadStatus);
+  const hasLoadFailed = useSelector(selectHasLoadFailed);
   const projects = useSelector(selectProjects);
   const unreadableProjects = useSelector(selectUnreadableProjects);
   const {error, runThunk, clearError} = useThunkError();
@@ -45,7 +45,7 @@ const ProjectList = ({header, onOpen}) => {
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {loadStatus === 'failed' && (
+            {hasLoadFailed && (
               <Notice
                 tone="fault"
                 title={t('projects.loadFailed.title')}

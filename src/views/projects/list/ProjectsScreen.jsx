@@ -5,15 +5,14 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectIsUpdateRunning} from '../../../redux/firmware/firmwareSlice';
 import {importProject} from '../../../redux/projects/projectFileThunks';
 import {
+  selectHasLoadFailed,
   selectProjects,
-  selectProjectsLoadStatus,
   selectUnreadableProjects,
 } from '../../../redux/projects/projectsSlice';
 import {loadStoredData} from '../../../redux/projects/storageThunks';
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import EmptyState from '../../components/EmptyState';
-import LoadingState from '../../components/LoadingState';
 import Screen from '../../components/Screen';
 import ImportResultDialog from './ImportResultDialog';
 import ProjectList from './ProjectList';
@@ -21,7 +20,7 @@ import ProjectList from './ProjectList';
 const ProjectsScreen = ({navigation}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const loadStatus = useSelector(selectProjectsLoadStatus);
+  const hasLoadFailed = useSelector(selectHasLoadFailed);
   const projects = useSelector(selectProjects);
   const unreadableProjects = useSelector(selectUnreadableProjects);
   const isUpdateRunning = useSelector(selectIsUpdateRunning);
@@ -65,10 +64,7 @@ const ProjectsScreen = ({navigation}) => {
         />
       );
     }
-    if (loadStatus === 'loading') {
-      return <LoadingState label={t('projects.loading')} />;
-    }
-    return loadStatus === 'failed' ? (
+    return hasLoadFailed ? (
       <EmptyState
         icon="folder-off"
         tone="fault"
