@@ -16,8 +16,8 @@ import {
   startStore,
 } from '../projects/projectTestData';
 
-/** Two telemetry periods. */
-export const SAMPLE_WAIT_MS = 400;
+/** Three telemetry periods, so that at least two samples arrive. */
+export const SAMPLE_WAIT_MS = 600;
 
 /** A ConnectedLock for the domain functions. */
 export const buildLock = (config, info) => ({

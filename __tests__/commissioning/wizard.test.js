@@ -108,6 +108,17 @@ describe('the functional test', () => {
     expect(select(selectHasTestPassed)).toBe(false);
   });
 
+  test('an error of the lock during Sign-off restarts the test and says so', async () => {
+    const {store, lock, select} = await passTest();
+    store.dispatch(wizardStepOpened('signOff'));
+
+    lock.setFault('E102');
+    await advance(SAMPLE_WAIT_MS);
+
+    expect(select(selectWizardStep)).toBe('test');
+    expect(select(selectRestartReason)).toBe('lockError');
+  });
+
   test('a stuck output during Sign-off returns to the failed test', async () => {
     const {store, lock, select} = await passTest();
     store.dispatch(wizardStepOpened('signOff'));

@@ -1,16 +1,20 @@
 /** In the order that they must pass. These are the keys of `testResults`. */
 export const TEST_STEPS = ['gateOpen', 'gateClose', 'lock'];
 
-/** How long the safety output may stay ON while the gate is open. */
+/** How long after the gate opens the safety output may still be ON. */
 const MAX_OUTPUT_DELAY_MS = 1000;
+
+/** The telemetry fields that the steps evaluate. */
+export const TESTED_FIELDS = ['gate', 'magnet', 'safetyOutput'];
 
 /**
  * @typedef {Object} FunctionalTest
  * @property {number[]} passTimes The sample `ts` of each passed step.
  * @property {boolean} hasFailed
  * @property {boolean} hasSeenClosedGate Without it, an open gate is no transition.
- * @property {boolean} wasUnlocked The magnet's last state other than `fault`.
- * @property {number|null} outputOnSince Set while the gate is open and the output ON.
+ * @property {boolean} wasUnlocked The magnet's last stable state other than `fault`.
+ * @property {number|null} gateOpenedAt Set until the gate is closed again.
+ * @property {import('./telemetry').TelemetrySample|null} previousSample
  */
 
 /** @type {FunctionalTest} */
@@ -19,7 +23,8 @@ export const INITIAL_TEST = {
   hasFailed: false,
   hasSeenClosedGate: false,
   wasUnlocked: false,
-  outputOnSince: null,
+  gateOpenedAt: null,
+  previousSample: null,
 };
 
 const STEP_CONDITIONS = {
@@ -31,10 +36,14 @@ const STEP_CONDITIONS = {
 };
 
 /** @returns {string|undefined} undefined after the last step. */
-export const getPendingStep = test => TEST_STEPS[test.passTimes.length];
+const getPendingStep = test => TEST_STEPS[test.passTimes.length];
 
 export const hasTestPassed = test =>
   !test.hasFailed && getPendingStep(test) === undefined;
+
+/** A state in a single sample can be contact bounce, so it takes two. */
+const isStateStable = ({previousSample}, sample) =>
+  TESTED_FIELDS.every(field => previousSample?.[field] === sample[field]);
 
 /** With auto-relock, one sample can report both "closed" and "locked". */
 const collectPassTimes = (test, sample) => {
@@ -48,8 +57,27 @@ const collectPassTimes = (test, sample) => {
   return passTimes;
 };
 
+const advanceSteps = (test, sample) => {
+  const {gate, magnet, status} = sample;
+  // An error holds the output OFF whatever the gate does, so it proves nothing.
+  if (status === 'error') {
+    return INITIAL_TEST;
+  }
+  const hasSeenClosedGate = test.hasSeenClosedGate || gate === 'closed';
+  if (!isStateStable(test, sample)) {
+    return {...test, hasSeenClosedGate};
+  }
+  return {
+    ...test,
+    hasSeenClosedGate,
+    passTimes: collectPassTimes(test, sample),
+    wasUnlocked: magnet === 'fault' ? test.wasUnlocked : magnet === 'unlocked',
+  };
+};
+
 /**
- * The output rule also applies after the last step, until the sign-off.
+ * The output rule and the error rule also apply after the last step, until the
+ * sign-off.
  *
  * @param {FunctionalTest} test
  * @param {import('./telemetry').TelemetrySample} sample A fresh one.
@@ -59,16 +87,17 @@ export const advanceTest = (test, sample) => {
   if (test.hasFailed) {
     return test;
   }
-  const {ts, gate, magnet, safetyOutput} = sample;
-  const outputOnSince =
-    gate === 'open' && safetyOutput ? (test.outputOnSince ?? ts) : null;
+  const {ts, gate, safetyOutput} = sample;
+  const gateOpenedAt =
+    gate === 'open' ? (test.gateOpenedAt ?? ts) : test.gateOpenedAt;
   return {
-    passTimes: collectPassTimes(test, sample),
+    ...advanceSteps(test, sample),
     hasFailed:
-      outputOnSince !== null && ts - outputOnSince > MAX_OUTPUT_DELAY_MS,
-    hasSeenClosedGate: test.hasSeenClosedGate || gate === 'closed',
-    wasUnlocked: magnet === 'fault' ? test.wasUnlocked : magnet === 'unlocked',
-    outputOnSince,
+      gate === 'open' &&
+      safetyOutput &&
+      ts - gateOpenedAt > MAX_OUTPUT_DELAY_MS,
+    gateOpenedAt: gate === 'closed' ? null : gateOpenedAt,
+    previousSample: sample,
   };
 };
 
@@ -78,7 +107,7 @@ export const advanceTest = (test, sample) => {
  */
 export const interruptTest = test =>
   test.hasFailed || hasTestPassed(test)
-    ? {...test, outputOnSince: null}
+    ? {...test, gateOpenedAt: null}
     : INITIAL_TEST;
 
 /** @returns {{gateOpen: boolean, gateClose: boolean, lock: boolean}} */
@@ -91,7 +120,7 @@ export const getTestResults = test =>
  * What the technician must do or know now.
  *
  * @param {import('./telemetry').TelemetrySample|null} sample null when stale.
- * @returns {'failed'|'passed'|'noData'|'closeFirst'|'open'|'close'|'lock'|'relock'}
+ * @returns {'failed'|'passed'|'noData'|'lockError'|'closeFirst'|'open'|'close'|'lock'|'relock'}
  */
 export const getTestPrompt = (test, sample) => {
   if (test.hasFailed) {
@@ -103,11 +132,14 @@ export const getTestPrompt = (test, sample) => {
   if (sample === null) {
     return 'noData';
   }
+  if (sample.status === 'error') {
+    return 'lockError';
+  }
   if (getPendingStep(test) === 'gateOpen') {
     return test.hasSeenClosedGate ? 'open' : 'closeFirst';
   }
-  if (sample.gate !== 'closed') {
+  if (getPendingStep(test) === 'gateClose' || sample.gate !== 'closed') {
     return 'close';
   }
-  return sample.magnet === 'locked' ? 'relock' : 'lock';
+  return sample.magnet === 'locked' && !test.wasUnlocked ? 'relock' : 'lock';
 };

@@ -32,7 +32,7 @@ const INITIAL_WIZARD = {
   test: null,
   /** @type {import('../../domain/linking').ConnectedLock|null} */
   testedLock: null,
-  /** @type {'interrupted'|'settingsChanged'|'firmwareChanged'|null} */
+  /** @type {'interrupted'|'lockError'|'settingsChanged'|'firmwareChanged'|null} */
   restartReason: null,
   isSigning: false,
 };
@@ -49,6 +49,19 @@ const initialState = {
 
 const voidTest = (state, restartReason) => {
   state.wizard = {...INITIAL_WIZARD, step: 'apply', restartReason};
+};
+
+/** @param {string} restartReason Shown if `test` has lost passed steps. */
+const updateTest = (wizard, test, restartReason) => {
+  if (test.hasFailed || test.passTimes.length > 0) {
+    wizard.restartReason = null;
+  } else if (wizard.test.passTimes.length > 0) {
+    wizard.restartReason = restartReason;
+  }
+  if (!hasTestPassed(test)) {
+    wizard.step = 'test';
+  }
+  wizard.test = test;
 };
 
 export const commissioningSlice = createSlice({
@@ -103,22 +116,12 @@ export const commissioningSlice = createSlice({
     builder
       .addCase(telemetryReceived, ({wizard}, {payload: sample}) => {
         if (wizard.test) {
-          wizard.test = advanceTest(wizard.test, sample);
-          if (wizard.test.hasFailed) {
-            wizard.step = 'test';
-          }
-          if (wizard.test.hasFailed || wizard.test.passTimes.length > 0) {
-            wizard.restartReason = null;
-          }
+          updateTest(wizard, advanceTest(wizard.test, sample), 'lockError');
         }
       })
       .addCase(telemetryExpired, ({wizard}) => {
         if (wizard.test) {
-          const test = interruptTest(wizard.test);
-          if (test.passTimes.length < wizard.test.passTimes.length) {
-            wizard.restartReason = 'interrupted';
-          }
-          wizard.test = test;
+          updateTest(wizard, interruptTest(wizard.test), 'interrupted');
         }
       })
       .addCase(deviceConfigRead, (state, {payload: deviceConfig}) => {

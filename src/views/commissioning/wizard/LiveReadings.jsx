@@ -1,16 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
 
+import {TESTED_FIELDS} from '../../../domain/functionalTest';
 import {selectLiveTelemetry} from '../../../redux/connection/telemetrySlice';
 import ListCard from '../../components/ListCard';
 import SectionHeader from '../../components/SectionHeader';
 import ValueRow from '../../components/ValueRow';
 
-const FIELDS = ['gate', 'magnet', 'safetyOutput'];
-
 const selectReadings = state => {
   const sample = selectLiveTelemetry(state);
-  return sample && FIELDS.map(field => sample[field]);
+  return sample && TESTED_FIELDS.map(field => sample[field]);
 };
 
 /** Shows why a step does not pass: an unknown gate or a magnet fault. */
@@ -22,7 +21,7 @@ const LiveReadings = () => {
     <>
       <SectionHeader title={t('functionalTest.liveReadings')} />
       <ListCard>
-        {FIELDS.map((field, index) => (
+        {TESTED_FIELDS.map((field, index) => (
           <ValueRow
             key={field}
             label={t(`fields.${field}`)}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -8,6 +9,7 @@ import {
 } from '../../../redux/commissioning/commissioningSlice';
 import {startTest} from '../../../redux/commissioning/wizardThunks';
 import {selectLiveTelemetry} from '../../../redux/connection/telemetrySlice';
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Hero from '../../components/Hero';
 import LiveReadings from './LiveReadings';
@@ -22,12 +24,14 @@ const PROMPT_APPEARANCES = {
   relock: {icon: 'lock-reset'},
   noData: {icon: 'sensors-off', tone: 'neutral'},
   passed: {icon: 'check-circle', tone: 'ok'},
+  lockError: {icon: 'error', tone: 'fault'},
   failed: {icon: 'dangerous', tone: 'fault'},
 };
 
 const TestStep = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const prompt = useSelector(
     state =>
       selectTest(state) &&
@@ -54,6 +58,14 @@ const TestStep = () => {
           title={t(`functionalTest.prompts.${prompt}.title`)}
           message={t(`functionalTest.prompts.${prompt}.message`)}
         />
+        {['lockError', 'failed'].includes(prompt) && (
+          <Button
+            variant="tonal"
+            icon="troubleshoot"
+            label={t('functionalTest.openDiagnostics')}
+            onPress={() => navigation.navigate('Diagnostics')}
+          />
+        )}
       </Card>
       <TestChecklist />
       <LiveReadings />
