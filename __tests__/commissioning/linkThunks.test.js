@@ -13,9 +13,6 @@ import {
   linkToPlannedDevice,
   unlinkLock,
 } from '../../src/redux/commissioning/linkThunks';
-import {readLockConfig} from '../../src/redux/commissioning/syncThunks';
-import {writeDeviceConfig} from '../../src/redux/deviceWrite/deviceWriteThunks';
-import {STATUS} from '../../src/protocol/constants';
 import {advance} from '../connection/sessionSupport';
 import {
   buildProject,
@@ -163,43 +160,5 @@ describe('several projects that hold the serial', () => {
     await connect();
 
     expect(select(selectActiveLink)).toBeNull();
-  });
-});
-
-describe('syncState', () => {
-  test('connecting updates it in every project that holds the lock', async () => {
-    const projects = [
-      buildLinkedProject(),
-      buildLinkedProject({releaseDelayMs: 200}),
-    ];
-
-    const {getDevice} = await startConnectedStore(projects);
-
-    expect(getDevice('Robot cell', projects[0]).syncState).toBe('synced');
-    expect(getDevice('Robot cell', projects[1]).syncState).toBe('unsynced');
-  });
-
-  test('a differing read makes it unsynced without modifying the project date', async () => {
-    const {lock, runThunk, getProject, getDevice} = await startConnectedStore([
-      buildLinkedProject(),
-    ]);
-    const {updatedAt} = getProject().project;
-    lock.setConfig({autoRelock: true});
-
-    await runThunk(readLockConfig());
-
-    expect(getDevice('Robot cell').syncState).toBe('unsynced');
-    expect(getProject().project.updatedAt).toBe(updatedAt);
-  });
-
-  test('a refused write makes it unsynced although the read-back matches', async () => {
-    const {lock, runThunk, getDevice} = await startConnectedStore([
-      buildLinkedProject(),
-    ]);
-    lock.setWriteAckStatus(STATUS.storageFailure);
-
-    await runThunk(writeDeviceConfig(lock.getConfig()));
-
-    expect(getDevice('Robot cell').syncState).toBe('unsynced');
   });
 });

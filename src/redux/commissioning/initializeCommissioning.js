@@ -1,13 +1,22 @@
-import {addListener} from '@reduxjs/toolkit';
+import {addListener, isAnyOf} from '@reduxjs/toolkit';
 
-import {deviceConfigRead} from '../connection/connectionSlice';
-import {deviceWriteFailed} from '../deviceWrite/deviceWriteSlice';
+import {deviceConfigRead, selectSerial} from '../connection/connectionSlice';
+import {
+  deviceWriteFailed,
+  deviceWriteRefused,
+  deviceWriteStarted,
+  selectIsUnsynced,
+} from '../deviceWrite/deviceWriteSlice';
 import {
   selectPassedStepCount,
   selectTest,
   selectWizardStep,
 } from './commissioningSlice';
-import {markTestFailed, markUnsynced, refreshSyncStates} from './linkThunks';
+import {
+  markTestFailed,
+  markUnsynced,
+  refreshSyncStates,
+} from './observationThunks';
 
 const selectIsTesting = state => selectWizardStep(state) === 'test';
 const selectHasTestFailed = state => selectTest(state)?.hasFailed === true;
@@ -17,11 +26,25 @@ const LISTENERS = [
     actionCreator: deviceConfigRead,
     effect: (_action, {dispatch}) => dispatch(refreshSyncStates()),
   },
+  // The app can be closed before the read-back, so the doubt is stored first.
   {
-    actionCreator: deviceWriteFailed,
+    matcher: isAnyOf(deviceWriteStarted, deviceWriteFailed),
     effect: ({payload: {serial, target}}, {dispatch}) => {
       if (target === 'config') {
         dispatch(markUnsynced(serial));
+      }
+    },
+  },
+  // Nothing was sent, so the last read applies unless an earlier write failed.
+  {
+    actionCreator: deviceWriteRefused,
+    effect: ({payload: {serial}}, {dispatch, getState}) => {
+      const state = getState();
+      if (
+        serial === selectSerial(state) &&
+        !selectIsUnsynced(state, serial, 'config')
+      ) {
+        dispatch(refreshSyncStates());
       }
     },
   },

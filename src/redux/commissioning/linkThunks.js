@@ -1,7 +1,6 @@
 import {serializeError} from '../../domain/appError';
 import {
   addLinkedDevice,
-  deriveSyncState,
   findDeviceBySerial,
   linkDevice,
   unlinkSerial,
@@ -10,12 +9,8 @@ import {createProject} from '../../domain/project';
 import {findDevice, updateDevice} from '../../domain/projectEdits';
 import {createUniqueProjectName} from '../../domain/uniqueNames';
 import {selectSerial} from '../connection/connectionSlice';
-import {saveProject, storeValidProject} from '../projects/projectThunks';
-import {
-  selectProject,
-  selectProjectNames,
-  selectProjects,
-} from '../projects/projectsSlice';
+import {saveProject} from '../projects/projectThunks';
+import {selectProject, selectProjectNames} from '../projects/projectsSlice';
 import {toastShown} from '../toast/toastSlice';
 import {
   modelAdopted,
@@ -110,41 +105,4 @@ export const unlinkLock = () => async (dispatch, getState) => {
     dispatch(toastShown('linking.unlinked', {name: device.name}));
   }
   return error ?? null;
-};
-
-/**
- * Sets `field` in every project that holds the lock. An observation is no edit,
- * so `updatedAt` and the project order stay.
- */
-const storeObservation = (serial, field, getValue) => (dispatch, getState) => {
-  for (const projectData of selectProjects(getState())) {
-    const device = findDeviceBySerial(projectData, serial);
-    if (device && getValue(device) !== device[field]) {
-      const changes = {[field]: getValue(device)};
-      dispatch(
-        storeValidProject(updateDevice(projectData, device.id, changes)),
-      );
-    }
-  }
-};
-
-/** Compares the last read settings with every project that holds the lock. */
-export const refreshSyncStates = () => (dispatch, getState) => {
-  const lock = selectConnectedLock(getState());
-  dispatch(
-    storeObservation(lock.deviceInfo.serial, 'syncState', device =>
-      deriveSyncState(device, lock),
-    ),
-  );
-};
-
-export const markUnsynced = serial =>
-  storeObservation(serial, 'syncState', () => 'unsynced');
-
-/** Withdraws every earlier sign-off of the connected lock. */
-export const markTestFailed = () => (dispatch, getState) => {
-  const failedAt = new Date().toISOString();
-  dispatch(
-    storeObservation(selectSerial(getState()), 'testFailedAt', () => failedAt),
-  );
 };

@@ -4,8 +4,7 @@ import {
   writeNodeTable,
 } from '../../device/verifiedWrite';
 import {AppError} from '../../domain/appError';
-import {findDifferingSerials} from '../../domain/nodeTable';
-import {markUnsynced} from '../commissioning/linkThunks';
+import {markChangedNodesUnsynced} from '../commissioning/observationThunks';
 import {
   selectConnectionStatus,
   selectDeviceConfig,
@@ -55,20 +54,18 @@ export const writeDeviceConfig =
 
 /**
  * Replaces the connected master's NodeTable. Resolves like `writeDeviceConfig`.
- * The master rewrites the role and address of each node that differs from
- * `previousTable`, so those are unsynced until their own settings are read.
+ *
+ * @param {import('../../domain/nodeTable').Node[]} nodes Every lock on the bus.
  */
 export const writeDeviceNodeTable =
-  (table, previousTable) =>
+  (table, nodes) =>
   async (dispatch, getState, {session}) => {
     const master = selectDeviceConfig(getState());
     const result = await dispatch(
       runWrite('network', () => writeNodeTable(session, master, table)),
     );
     if (result.sent) {
-      findDifferingSerials(previousTable, table).forEach(serial =>
-        dispatch(markUnsynced(serial)),
-      );
+      dispatch(markChangedNodesUnsynced(nodes, table));
     }
     return result;
   };

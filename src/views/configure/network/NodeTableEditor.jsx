@@ -74,7 +74,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
       return;
     }
     const {status, readBack} = await runWrite(
-      writeDeviceNodeTable(table, deviceTable),
+      writeDeviceNodeTable(table, nodes),
     );
     if (readBack) {
       storeNodes(readBack.nodes);

@@ -1,0 +1,119 @@
+import {
+  FIRST_SLAVE_SERIAL,
+  MASTER_SERIAL,
+  SECOND_SLAVE_SERIAL,
+} from '../../dev/simulator/sampleSite';
+import {findDevice} from '../../src/domain/projectEdits';
+import {STATUS} from '../../src/protocol/constants';
+import {readLockConfig} from '../../src/redux/commissioning/syncThunks';
+import {readNodes} from '../../src/redux/deviceWrite/deviceReadThunks';
+import {
+  writeDeviceConfig,
+  writeDeviceNodeTable,
+} from '../../src/redux/deviceWrite/deviceWriteThunks';
+import {selectProject} from '../../src/redux/projects/projectsSlice';
+import {advance} from '../connection/sessionSupport';
+import {startStore} from '../projects/projectTestData';
+import {
+  buildLinkedProject,
+  SAMPLE_WAIT_MS,
+  startConnectedStore,
+} from './commissioningSupport';
+
+describe('syncState', () => {
+  test('connecting updates it in every project that holds the lock', async () => {
+    const projects = [
+      buildLinkedProject(),
+      buildLinkedProject({releaseDelayMs: 200}),
+    ];
+
+    const {getDevice} = await startConnectedStore(projects);
+
+    expect(getDevice('Robot cell', projects[0]).syncState).toBe('synced');
+    expect(getDevice('Robot cell', projects[1]).syncState).toBe('unsynced');
+  });
+
+  test('a differing read makes it unsynced without modifying the project date', async () => {
+    const {lock, runThunk, getProject, getDevice} = await startConnectedStore([
+      buildLinkedProject(),
+    ]);
+    const {updatedAt} = getProject().project;
+    lock.setConfig({autoRelock: true});
+
+    await runThunk(readLockConfig());
+
+    expect(getDevice('Robot cell').syncState).toBe('unsynced');
+    expect(getProject().project.updatedAt).toBe(updatedAt);
+  });
+
+  test('a refused write makes it unsynced although the read-back matches', async () => {
+    const {lock, runThunk, getDevice} = await startConnectedStore([
+      buildLinkedProject(),
+    ]);
+    lock.setWriteAckStatus(STATUS.storageFailure);
+
+    await runThunk(writeDeviceConfig(lock.getConfig()));
+
+    expect(getDevice('Robot cell').syncState).toBe('unsynced');
+  });
+
+  test('it is stored as unsynced before a write is answered', async () => {
+    const {store, adapters, lock, getProject} = await startConnectedStore([
+      buildLinkedProject(),
+    ]);
+    lock.setBehavior({requestDelaysMs: {writeConfig: 2000}});
+    store.dispatch(writeDeviceConfig({...lock.getConfig(), autoRelock: true}));
+    await advance(1000);
+
+    const restarted = await startStore(adapters);
+
+    expect(
+      findDevice(
+        selectProject(restarted.store.getState(), getProject().project.id),
+        'Robot cell',
+      ).syncState,
+    ).toBe('unsynced');
+  });
+
+  test('a write that is never sent leaves it synced', async () => {
+    const {lock, runThunk, getDevice} = await startConnectedStore([
+      buildLinkedProject(),
+    ]);
+    lock.setGate('open');
+    await advance(SAMPLE_WAIT_MS);
+
+    await runThunk(writeDeviceConfig({...lock.getConfig(), autoRelock: true}));
+
+    expect(getDevice('Robot cell').syncState).toBe('synced');
+  });
+});
+
+describe('a node table write', () => {
+  const FIRST_NODE = {serial: FIRST_SLAVE_SERIAL, nodeAddress: 1};
+  const SECOND_NODE = {serial: SECOND_SLAVE_SERIAL, nodeAddress: 2};
+
+  /** The master's table is empty, and "Robot cell" holds its planned settings. */
+  const getSyncStateAfterWrite = async table => {
+    const {lock, runThunk, getDevice} = await startConnectedStore(
+      [buildLinkedProject({syncState: 'synced'})],
+      MASTER_SERIAL,
+    );
+    lock.update({nodeTable: []});
+    await runThunk(writeDeviceNodeTable(table, await runThunk(readNodes())));
+    return getDevice('Robot cell').syncState;
+  };
+
+  test('a slave that is attached at its planned address stays synced', async () => {
+    expect(await getSyncStateAfterWrite([FIRST_NODE])).toBe('synced');
+  });
+
+  test('a slave that is attached at another address becomes unsynced', async () => {
+    expect(
+      await getSyncStateAfterWrite([{...FIRST_NODE, nodeAddress: 9}]),
+    ).toBe('unsynced');
+  });
+
+  test('a slave that the table leaves out becomes unsynced', async () => {
+    expect(await getSyncStateAfterWrite([SECOND_NODE])).toBe('unsynced');
+  });
+});
