@@ -11,6 +11,7 @@ import {EVENT_TEXTS} from '../simulator/lock/eventLog';
  * @property {{label: string, isSelected?: boolean, onPress: () => void}[]} options
  */
 
+const DIP_VOLTAGE_V = 17.5;
 const DEFAULT_DOWN_MS = 45000;
 const DOWN_TIMES_MS = {'5 s': 5000, '45 s': DEFAULT_DOWN_MS, '6 min': 360000};
 const ERROR_CODES = Object.keys(EVENT_TEXTS).filter(code =>
@@ -70,6 +71,16 @@ export const getMachineControls = lock => [
     '24.1 V': 24.1,
     '29.5 V': 29.5,
   }),
+  {
+    label: 'Voltage dip',
+    hint: `To ${DIP_VOLTAGE_V} V and back.`,
+    options: Object.entries({'One frame': 200, '3 s': 3000}).map(
+      ([label, durationMs]) => ({
+        label,
+        onPress: () => lock.dipVoltage(DIP_VOLTAGE_V, durationMs),
+      }),
+    ),
+  },
   createChoice('Power', lock.state.isPowered, lock.setPowered, {
     On: true,
     Off: false,

@@ -1,4 +1,5 @@
 import {encodeFrame} from '../../../src/protocol/frame';
+import {createTimerGroup} from '../timerGroup';
 import {createLockController} from './lockController';
 import {createLockState} from './lockState';
 
@@ -29,6 +30,26 @@ export const createSimulatedLock = ({
       controller.superviseVoltage();
     });
 
+  const dipTimers = createTimerGroup();
+  let voltageBeforeDip = null;
+
+  const cancelDip = () => {
+    dipTimers.cancelAll();
+    voltageBeforeDip = null;
+  };
+
+  const setVoltage = (voltageV, voltageRippleV = 0) => {
+    cancelDip();
+    updateAndSuperviseVoltage({voltageV, voltageRippleV});
+  };
+
+  const dipVoltage = (voltageV, durationMs) => {
+    voltageBeforeDip ??= [state.voltageV, state.voltageRippleV];
+    dipTimers.cancelAll();
+    dipTimers.schedule(durationMs, () => setVoltage(...voltageBeforeDip));
+    updateAndSuperviseVoltage({voltageV});
+  };
+
   return {
     deviceId,
     state,
@@ -48,8 +69,9 @@ export const createSimulatedLock = ({
     /** 'ok' or 'tripped'. */
     setSafetyInput: value => update({isSafetyInputTripped: value !== 'ok'}),
     /** Exact, unless a ripple is given. Raises and clears W201 and W202. */
-    setVoltage: (voltageV, voltageRippleV = 0) =>
-      updateAndSuperviseVoltage({voltageV, voltageRippleV}),
+    setVoltage,
+    /** `dipVoltage(voltageV, durationMs)`: the voltage then returns by itself. */
+    dipVoltage,
     setModel: model => update({model}),
     /** Changes stored fields without the gate rule and without an event. */
     setConfig: changes =>
@@ -120,7 +142,13 @@ export const createSimulatedLock = ({
     isAdvertising: peripheral.isAdvertising,
     acceptConnection: peripheral.acceptConnection,
     loadState: controller.loadState,
-    reset: () => controller.loadState(createLockState(options)),
-    dispose: controller.dispose,
+    reset: () => {
+      cancelDip();
+      controller.loadState(createLockState(options));
+    },
+    dispose: () => {
+      cancelDip();
+      controller.dispose();
+    },
   };
 };
