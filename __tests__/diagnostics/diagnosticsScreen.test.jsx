@@ -126,6 +126,29 @@ describe('History', () => {
     expect(await waitForText('Firmware was updated')).toBeVisible();
   });
 
+  test('an event whose frame was corrupted appears all the same', async () => {
+    const {lock} = await openDiagnostics('History');
+    await waitForText('Today');
+    lock.interceptFrames({
+      direction: 'toPhone',
+      name: 'event',
+      action: 'corrupt',
+      count: 1,
+    });
+
+    lock.addEvent({code: 'I303'});
+
+    expect(await waitForText('Firmware was updated')).toBeVisible();
+  });
+
+  test('the list is marked as out of date while the lock sends no data', async () => {
+    const {lock} = await openDiagnostics('History');
+
+    lock.setBehavior({isTelemetryPaused: true});
+
+    expect(await waitForText('Not up to date')).toBeVisible();
+  });
+
   test('a failed export says that nothing was exported', async () => {
     const {lock} = await openDiagnostics('History');
     await waitForText('Today');

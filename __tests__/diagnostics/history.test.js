@@ -14,7 +14,6 @@ import {
   exportHistory,
   loadOlderEvents,
   loadUsage,
-  reloadHistory,
 } from '../../src/redux/diagnostics/diagnosticsThunks';
 import {connectStore} from './connectStore';
 
@@ -37,7 +36,7 @@ const interceptEventFrame = (lock, rule) =>
 describe('paging', () => {
   test('two overlapping requests for older events read one page', async () => {
     const {store, runThunk, select} = await connectStore();
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
 
     store.dispatch(loadOlderEvents());
     store.dispatch(loadOlderEvents());
@@ -50,7 +49,7 @@ describe('paging', () => {
     const {runThunk, select} = await connectStore(lock =>
       addInfoEvents(lock, 110),
     );
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
 
     await runThunk(changeHistoryFilter('error'));
 
@@ -62,7 +61,7 @@ describe('paging', () => {
       lock.setEventCount(0);
       addInfoEvents(lock, 110);
     });
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
 
     await runThunk(changeHistoryFilter('warning'));
 
@@ -71,7 +70,7 @@ describe('paging', () => {
 
   test('a failed page keeps the loaded events', async () => {
     const {lock, runThunk, select} = await connectStore();
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
     lock.setBehavior({forcedStatuses: {readEvents: STATUS.storageFailure}});
 
     await runThunk(loadOlderEvents());
@@ -82,7 +81,7 @@ describe('paging', () => {
 
   test('an event raised between two pages is first, and none repeats', async () => {
     const {lock, runThunk, select} = await connectStore();
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
 
     lock.setFault('W203');
     await runThunk(loadOlderEvents());
@@ -97,7 +96,7 @@ describe('paging', () => {
       item.setFault('W204');
       addInfoEvents(item, 60);
     });
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
 
     lock.setFault('W204', false);
     await jest.advanceTimersByTimeAsync(200);
@@ -109,7 +108,7 @@ describe('paging', () => {
     const {lock, runThunk, select} = await connectStore(item =>
       item.setFault('W204'),
     );
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
     interceptEventFrame(lock, {action: 'corrupt'});
 
     lock.setFault('W204', false);
@@ -121,10 +120,38 @@ describe('paging', () => {
     });
   });
 
+  test('a reconnect adds the missed events and keeps the older pages', async () => {
+    const {lock, runThunk, select} = await connectStore();
+    await runThunk(loadOlderEvents());
+    await runThunk(loadOlderEvents());
+
+    lock.dropLink(1000);
+    addInfoEvents(lock, 3);
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(select(selectEvents).map(event => event.seq)).toEqual(
+      Array.from({length: 103}, (_, index) => 123 - index),
+    );
+  });
+
+  test('missing more than a page of events leaves no gap in the list', async () => {
+    const {lock, runThunk, select} = await connectStore();
+    await runThunk(loadOlderEvents());
+    lock.dropLink(1000);
+    addInfoEvents(lock, 60);
+    await jest.advanceTimersByTimeAsync(8000);
+
+    await runThunk(loadOlderEvents());
+
+    expect(select(selectEvents).map(event => event.seq)).toEqual(
+      Array.from({length: 100}, (_, index) => 180 - index),
+    );
+  });
+
   test('nothing read from one lock remains after connecting to another', async () => {
     const {site, store, runThunk, select, connectLock} = await connectStore();
     await runThunk(loadUsage());
-    await runThunk(reloadHistory());
+    await runThunk(loadOlderEvents());
     store.dispatch(loadOlderEvents());
 
     await connectLock(site.getLock(STANDALONE_SERIAL));

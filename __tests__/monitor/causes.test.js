@@ -1,4 +1,8 @@
-import {findCurrentCause, findOutputOffCause} from '../../src/domain/causes';
+import {
+  findCurrentCause,
+  findOutputOffCause,
+  findStuckOutputCause,
+} from '../../src/domain/causes';
 import {createEvent} from '../diagnostics/createEvent';
 import {createSample} from './createSample';
 
@@ -50,3 +54,19 @@ test.each([
     severity: 'warning',
   });
 });
+
+test.each([
+  [1000, undefined],
+  [1200, 'outputStuckOn'],
+])(
+  'an output that is ON for %i ms with the gate open has the cause %s',
+  (durationMs, expectedCode) => {
+    const samples = [
+      createSample({ts: 0}),
+      createSample({ts: 200, gate: 'open'}),
+      createSample({ts: 200 + durationMs, gate: 'open'}),
+    ];
+
+    expect(findStuckOutputCause(samples)?.code).toBe(expectedCode);
+  },
+);

@@ -71,6 +71,7 @@ test('a new gate state renders the gate tile and no other', async () => {
 test('a new path bit renders its own element of the Electrical Path', async () => {
   const {lock} = await renderConnectedApp();
   await press('Electrical path');
+  await advanceTime(1000);
 
   lock.setBehavior({telemetryOverrides: {pathSegments: 0b01111}});
 
@@ -83,6 +84,7 @@ test('the chart does not render while another screen covers it', async () => {
   await renderConnectedApp();
 
   await press('Diagnostics');
+  await advanceTime(1000);
 
   expect(await listRegionsRenderedInOneSecond()).toEqual([]);
 });

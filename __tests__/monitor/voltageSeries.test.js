@@ -71,3 +71,12 @@ test('the axis does not move with readings inside the limits', () => {
     getAxisRange(null, LIMITS),
   );
 });
+
+test('readings from before the clock was set back are not drawn', () => {
+  const samples = [
+    ...createSamples(90000, NOW).map(sample => ({...sample, voltageV: 17.5})),
+    ...createSamples(100000, NOW),
+  ];
+
+  expect(getSeriesExtremes(createVoltageSeries(samples, NOW)).lowestV).toBe(24);
+});

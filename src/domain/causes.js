@@ -12,6 +12,8 @@ import {getVoltageLevel} from './voltageReading';
  * @property {import('./events').DiagnosticEvent} [event] Set for 'event'.
  */
 
+const MAX_SWITCH_OFF_DELAY_MS = 1000;
+
 const findEventCause = (activeFaults, severity) => {
   const event = activeFaults.find(fault => fault.severity === severity);
   return event ? {code: 'event', severity, event} : null;
@@ -37,19 +39,18 @@ const findError = (sample, activeFaults) => {
     : null;
 };
 
-const findWarning = (sample, activeFaults, limits) => {
+const findVoltageWarning = (sample, limits) => {
   const voltageLevel = getVoltageLevel(sample.voltageV, limits);
-  if (voltageLevel !== 'normal') {
-    return {code: `${voltageLevel}Voltage`, severity: 'warning'};
-  }
-  const eventCause = findEventCause(activeFaults, 'warning');
-  if (eventCause) {
-    return eventCause;
-  }
-  return sample.status === 'warning'
-    ? {code: 'deviceWarning', severity: 'warning'}
-    : null;
+  return voltageLevel === 'normal'
+    ? null
+    : {code: `${voltageLevel}Voltage`, severity: 'warning'};
 };
+
+const findDeviceWarning = (sample, activeFaults) =>
+  findEventCause(activeFaults, 'warning') ??
+  (sample.status === 'warning'
+    ? {code: 'deviceWarning', severity: 'warning'}
+    : null);
 
 const getInterruptionCode = sample => {
   if (sample.status === 'boot') {
@@ -80,13 +81,45 @@ export const findOutputOffCause = (sample, activeFaults) =>
       });
 
 /**
- * The one thing to attend to first: an error, then a warning, then the reason
- * for a safety output that is OFF.
+ * The most severe error or warning.
  *
  * @param {import('./voltageReading').VoltageLimits} limits
+ * @returns {Cause|null}
+ */
+export const findProblem = (sample, activeFaults, limits) =>
+  findError(sample, activeFaults) ??
+  findVoltageWarning(sample, limits) ??
+  findDeviceWarning(sample, activeFaults);
+
+/**
+ * The one thing to attend to first. The lock's warnings come last: a wear
+ * warning lasts for weeks and does not explain why the output is OFF.
+ *
  * @returns {Cause|null} Null when the lock runs normally.
  */
 export const findCurrentCause = (sample, activeFaults, limits) =>
   findError(sample, activeFaults) ??
-  findWarning(sample, activeFaults, limits) ??
-  findOutputOffCause(sample, activeFaults);
+  findVoltageWarning(sample, limits) ??
+  findOutputOffCause(sample, activeFaults) ??
+  findDeviceWarning(sample, activeFaults);
+
+/**
+ * An output that has stayed ON for over 1 s with its input interrupted. A lock
+ * that fails in this way may report no error of its own.
+ *
+ * @param {import('./telemetry').TelemetrySample[]} samples Oldest first.
+ * @returns {Cause|null}
+ */
+export const findStuckOutputCause = samples => {
+  const lastIndex = samples.length - 1;
+  for (let index = lastIndex; index >= 0; index -= 1) {
+    const sample = samples[index];
+    if (!sample.safetyOutput || getInputInterruption(sample) === null) {
+      return null;
+    }
+    if (samples[lastIndex].ts - sample.ts > MAX_SWITCH_OFF_DELAY_MS) {
+      return {code: 'outputStuckOn', severity: 'error'};
+    }
+  }
+  return null;
+};

@@ -1,8 +1,9 @@
-import {DEFAULT_VOLTAGE_RANGE} from './limits';
 import {TELEMETRY_TIMEOUT_MS} from './telemetry';
 
 export const SERIES_WINDOW_MS = 60000;
 const BUCKET_MS = 1000;
+// Normal ripple looks small on this range, even between narrow limits.
+const MIN_AXIS_RANGE_V = [16, 32];
 const DATA_MARGIN_V = 1;
 // Leaves room for the label beside each limit.
 const LIMIT_MARGIN_V = 3;
@@ -24,8 +25,10 @@ const splitSamples = (samples, isBoundary) => {
   return groups;
 };
 
+const isClockSetBack = (previous, sample) => sample.ts < previous.ts;
+
 const isGap = (previous, sample) =>
-  Math.abs(sample.ts - previous.ts) > TELEMETRY_TIMEOUT_MS;
+  sample.ts - previous.ts > TELEMETRY_TIMEOUT_MS;
 
 const isNewBucket = (previous, sample) =>
   getBucketIndex(previous) !== getBucketIndex(sample);
@@ -52,7 +55,9 @@ const createGapPoint = ts => ({ts, voltageV: null});
  */
 export const createVoltageSeries = (samples, now) => {
   const windowStart = now - SERIES_WINDOW_MS;
-  const visibleSamples = samples.filter(
+  // Samples from before the clock was set back would pass for recent ones.
+  const orderedSamples = splitSamples(samples, isClockSetBack).pop() ?? [];
+  const visibleSamples = orderedSamples.filter(
     ({ts}) => ts >= windowStart && ts <= now,
   );
   const points = splitSamples(visibleSamples, isGap).flatMap(run => [
@@ -74,23 +79,17 @@ export const getSeriesExtremes = series => {
     : null;
 };
 
-/**
- * Whole volts that enclose the limits and every reading. The default range is
- * always included, so that normal ripple looks small between narrow limits.
- *
- * @returns {[number, number]}
- */
+/** @returns {[number, number]} Whole volts that enclose the limits and every reading. */
 export const getAxisRange = (extremes, {underVoltageV, overVoltageV}) => {
-  const {minVoltageV, maxVoltageV} = DEFAULT_VOLTAGE_RANGE;
-  const lowestV = Math.min(minVoltageV, extremes?.lowestV ?? Infinity);
-  const highestV = Math.max(maxVoltageV, extremes?.highestV ?? 0);
   const bottomV = Math.min(
-    lowestV - DATA_MARGIN_V,
+    MIN_AXIS_RANGE_V[0],
     underVoltageV - LIMIT_MARGIN_V,
+    (extremes?.lowestV ?? Infinity) - DATA_MARGIN_V,
   );
   const topV = Math.max(
-    highestV + DATA_MARGIN_V,
+    MIN_AXIS_RANGE_V[1],
     overVoltageV + LIMIT_MARGIN_V,
+    (extremes?.highestV ?? 0) + DATA_MARGIN_V,
   );
   return [Math.max(Math.floor(bottomV), 0), Math.ceil(topV)];
 };

@@ -7,12 +7,11 @@ export const scenes = {
   dashboard: async (app, capture) => {
     const callLock = createLockCaller(app, SLAVE_SERIAL);
     await app.connect(SLAVE_SERIAL);
-    await app.advanceTime(30000);
-    await callLock('setVoltage', 19);
-    await app.advanceTime(200);
-    await callLock('setVoltage', 24.1, 0.04);
-    await app.advanceTime(30000);
+    await app.advanceTime(60000);
     await capture('running');
+    await callLock('dipVoltage', 19, 200);
+    await app.advanceTime(20000);
+    await capture('after-dip');
     await callLock('setGate', 'open');
     await callLock('setVoltage', 17.5);
     await app.advanceTime(8000);
@@ -20,6 +19,10 @@ export const scenes = {
     await callLock('setVoltage', 24.1);
     await app.advanceTime(2000);
     await capture('gate-open');
+    await callLock('setBehavior', {isOutputStuckOn: true});
+    await app.advanceTime(2000);
+    await capture('output-stuck-on');
+    await callLock('setBehavior', {isOutputStuckOn: false});
     await callLock('setGate', 'closed');
     await callLock('setFault', 'E104');
     await app.advanceTime(2000);

@@ -7,18 +7,17 @@ import {sessionEnded} from '../connection/connectionSlice';
 // with another id is dropped: it was cancelled, or it is from another lock.
 const IDLE = {readId: null, error: null};
 
-const EMPTY_HISTORY = {
-  ...IDLE,
-  isLoaded: false,
-  events: [],
-  /** Where the next page starts; null before the first and after the last. */
-  nextBeforeSeq: null,
-};
-
 const initialState = {
   /** `isLoaded`: `events` was read, and no update can have been missed since. */
   active: {...IDLE, isLoaded: false, events: []},
-  history: EMPTY_HISTORY,
+  history: {
+    ...IDLE,
+    isLoaded: false,
+    events: [],
+    /** Where the next page starts; null before the first and after the last. */
+    nextBeforeSeq: null,
+  },
+  historyRefresh: IDLE,
   historyFilter: 'all',
   usage: {...IDLE, counters: null},
   historyExport: {...IDLE, eventCount: 0},
@@ -44,7 +43,7 @@ export const diagnosticsSlice = createSlice({
   name: 'diagnostics',
   initialState,
   reducers: {
-    /** `part` is 'active', 'history', 'usage' or 'historyExport'. */
+    /** `part` is a key of the state that has a `readId`. */
     readStarted: (state, {payload: {part, readId}}) => {
       Object.assign(state[part], {readId, error: null});
     },
@@ -77,9 +76,8 @@ export const diagnosticsSlice = createSlice({
       );
       updateHistory(state.history, [event]);
     },
-    historyReset: state => {
-      state.history = EMPTY_HISTORY;
-    },
+    /** Cancels the screen's reads. The Dashboard still needs the active faults. */
+    diagnosticsClosed: ({active}) => ({...initialState, active}),
     historyFilterChanged: (state, {payload: filter}) => {
       state.historyFilter = filter;
     },
@@ -89,6 +87,20 @@ export const diagnosticsSlice = createSlice({
         events: [...original(state.history).events, ...events],
         nextBeforeSeq,
       });
+    },
+    newestPageRead: (state, {payload: {readId, events, nextBeforeSeq}}) => {
+      if (state.historyRefresh.readId !== readId) {
+        return;
+      }
+      state.historyRefresh = IDLE;
+      const loadedEvents = original(state.history).events;
+      if (loadedEvents.some(({seq}) => seq === nextBeforeSeq)) {
+        const olderEvents = loadedEvents.filter(({seq}) => seq < nextBeforeSeq);
+        state.history.events = [...events, ...olderEvents];
+      } else {
+        // The page is the whole log, or a gap lies between it and `loadedEvents`.
+        state.history = {...IDLE, isLoaded: true, events, nextBeforeSeq};
+      }
     },
     countersRead: (state, {payload: {readId, counters}}) => {
       finishRead(state.usage, readId, {counters});
@@ -106,6 +118,7 @@ export const diagnosticsSlice = createSlice({
   selectors: {
     selectActive: state => state.active,
     selectHistory: state => state.history,
+    selectHistoryRefreshError: state => state.historyRefresh.error,
     selectHistoryFilter: state => state.historyFilter,
     selectUsage: state => state.usage,
     selectHistoryExport: state => state.historyExport,
@@ -119,9 +132,10 @@ export const {
   activeFaultsExpired,
   activeFaultsRead,
   eventReceived,
-  historyReset,
+  diagnosticsClosed,
   historyFilterChanged,
   historyPageRead,
+  newestPageRead,
   countersRead,
   exportProgressed,
   exportFinished,
@@ -130,6 +144,7 @@ export const {
 export const {
   selectActive,
   selectHistory,
+  selectHistoryRefreshError,
   selectHistoryFilter,
   selectUsage,
   selectHistoryExport,

@@ -20,7 +20,7 @@ import {
   exportProgressed,
   historyFilterChanged,
   historyPageRead,
-  historyReset,
+  newestPageRead,
   readFailed,
   readStarted,
   selectHistory,
@@ -81,17 +81,32 @@ export const loadOlderEvents =
     }
   };
 
-export const reloadHistory = () => dispatch => {
-  dispatch(historyReset());
-  return dispatch(loadOlderEvents());
-};
-
-export const changeHistoryFilter = filter => async (dispatch, getState) => {
-  dispatch(historyFilterChanged(filter));
-  if (filterEvents(selectHistory(getState()).events, filter).length === 0) {
+/** Reads older events only if no loaded one passes the filter. */
+export const loadFirstMatch = () => async (dispatch, getState) => {
+  const {events} = selectHistory(getState());
+  if (filterEvents(events, selectHistoryFilter(getState())).length === 0) {
     await dispatch(loadOlderEvents());
   }
 };
+
+export const changeHistoryFilter = filter => dispatch => {
+  dispatch(historyFilterChanged(filter));
+  return dispatch(loadFirstMatch());
+};
+
+/** Adds missed events to a loaded history, and keeps its older pages. */
+export const refreshHistory =
+  () =>
+  async (dispatch, getState, {session}) => {
+    if (!selectHistory(getState()).isLoaded) {
+      return;
+    }
+    await dispatch(
+      trackRead('historyRefresh', async readId => {
+        dispatch(newestPageRead({readId, ...(await readEventPage(session))}));
+      }),
+    );
+  };
 
 export const loadUsage =
   () =>

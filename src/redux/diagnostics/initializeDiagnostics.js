@@ -3,29 +3,27 @@ import {addListener} from '@reduxjs/toolkit';
 import {createEvent} from '../../device/eventLog';
 import {selectBadFrameCount, selectSerial} from '../connection/connectionSlice';
 import {activeFaultsExpired, eventReceived} from './diagnosticsSlice';
-import {loadActiveFaults} from './diagnosticsThunks';
-import {selectCanReadDevice, selectHasLiveData} from './monitorSelectors';
+import {loadActiveFaults, refreshHistory} from './diagnosticsThunks';
+import {selectIsReceivingEvents} from './monitorSelectors';
 
 // Limits the traffic that repeated reads add to a link that is already weak.
 const REREAD_DELAY_MS = 2000;
 
-const selectIsReceivingEvents = state =>
-  selectCanReadDevice(state) && selectHasLiveData(state);
-
-/** Events can be missed while the link is down, silent or used by an update. */
 const receptionListener = {
   predicate: (_action, state, previousState) =>
     selectIsReceivingEvents(state) !== selectIsReceivingEvents(previousState),
-  effect: (_action, {dispatch, getState}) =>
-    dispatch(
-      selectIsReceivingEvents(getState())
-        ? loadActiveFaults()
-        : activeFaultsExpired(),
-    ),
+  effect: (_action, {dispatch, getState}) => {
+    if (selectIsReceivingEvents(getState())) {
+      dispatch(loadActiveFaults());
+      dispatch(refreshHistory());
+    } else {
+      dispatch(activeFaultsExpired());
+    }
+  },
 };
 
 /** A frame that was dropped as bad may have been an unsolicited event. */
-const badFrameListener = {
+const createBadFrameListener = createReadThunk => ({
   predicate: (_action, state, previousState) =>
     selectBadFrameCount(state) > selectBadFrameCount(previousState),
   effect: async (_action, listener) => {
@@ -35,20 +33,22 @@ const badFrameListener = {
     do {
       await listener.delay(REREAD_DELAY_MS);
       countBeforeRead = getBadFrameCount();
-      await listener.dispatch(loadActiveFaults());
+      await listener.dispatch(createReadThunk());
     } while (getBadFrameCount() > countBeforeRead);
     listener.subscribe();
   },
-};
+});
 
-/** Keeps the active faults of the connected lock up to date. */
+/** Keeps the active faults and the loaded history of the connected lock up to date. */
 export const initializeDiagnostics =
   () =>
   async (dispatch, getState, {session}) => {
     session.on('event', frame =>
       dispatch(eventReceived(createEvent(selectSerial(getState()), frame))),
     );
-    [receptionListener, badFrameListener].forEach(listener =>
-      dispatch(addListener(listener)),
-    );
+    [
+      receptionListener,
+      createBadFrameListener(loadActiveFaults),
+      createBadFrameListener(refreshHistory),
+    ].forEach(listener => dispatch(addListener(listener)));
   };

@@ -1,6 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import {findCurrentCause, findOutputOffCause} from '../../domain/causes';
+import {
+  findCurrentCause,
+  findOutputOffCause,
+  findProblem,
+  findStuckOutputCause,
+} from '../../domain/causes';
 import {DEFAULT_VOLTAGE_RANGE} from '../../domain/limits';
 import {roundVoltage} from '../../domain/voltageReading';
 import {
@@ -8,7 +13,10 @@ import {
   selectDeviceConfig,
   selectDeviceInfo,
 } from '../connection/connectionSlice';
-import {selectLiveTelemetry} from '../connection/telemetrySlice';
+import {
+  selectLiveTelemetry,
+  selectTelemetrySamples,
+} from '../connection/telemetrySlice';
 import {selectActive} from './diagnosticsSlice';
 
 /** False during an update too: its transfer has the link to itself. */
@@ -16,6 +24,10 @@ export const selectCanReadDevice = state =>
   selectConnectionStatus(state) === 'connected';
 
 export const selectHasLiveData = state => selectLiveTelemetry(state) !== null;
+
+/** Events can be missed while the link is down, silent or used by an update. */
+export const selectIsReceivingEvents = state =>
+  selectCanReadDevice(state) && selectHasLiveData(state);
 
 /** One field of the live telemetry, or null when it is stale. */
 export const selectLiveValue = (state, field) =>
@@ -45,14 +57,24 @@ export const selectCurrentFaults = state => {
   return isLoaded && selectHasLiveData(state) ? events : null;
 };
 
-// These two return a new object for each frame; compare them with shallowEqual.
-export const selectCurrentCause = state => {
+// The selectors below return a new Cause for each frame; use shallowEqual.
+
+export const selectStuckOutputCause = state =>
+  selectHasLiveData(state)
+    ? findStuckOutputCause(selectTelemetrySamples(state))
+    : null;
+
+const selectCause = (state, findCause) => {
   const sample = selectLiveTelemetry(state);
   const faults = selectCurrentFaults(state) ?? [];
-  return sample && findCurrentCause(sample, faults, selectVoltageLimits(state));
+  return sample && findCause(sample, faults, selectVoltageLimits(state));
 };
 
-export const selectOutputOffCause = state => {
-  const sample = selectLiveTelemetry(state);
-  return sample && findOutputOffCause(sample, selectCurrentFaults(state) ?? []);
-};
+export const selectOutputOffCause = state =>
+  selectCause(state, findOutputOffCause);
+
+export const selectCurrentProblem = state =>
+  selectStuckOutputCause(state) ?? selectCause(state, findProblem);
+
+export const selectCurrentCause = state =>
+  selectStuckOutputCause(state) ?? selectCause(state, findCurrentCause);

@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {useDispatch, useSelector} from 'react-redux';
+import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
 import {selectActive} from '../../redux/diagnostics/diagnosticsSlice';
 import {loadActiveFaults} from '../../redux/diagnostics/diagnosticsThunks';
 import {
   selectCanReadDevice,
   selectCurrentFaults,
+  selectCurrentProblem,
   selectHasLiveData,
 } from '../../redux/diagnostics/monitorSelectors';
 import EmptyState from '../components/EmptyState';
+import CauseNotice from '../monitor/CauseNotice';
 import FaultCard from './FaultCard';
 import NoActiveFaults from './NoActiveFaults';
 import OutdatedNotice from './OutdatedNotice';
@@ -23,14 +25,17 @@ const ActiveTab = () => {
   const isCurrent = useSelector(selectCurrentFaults) !== null;
   const canReadDevice = useSelector(selectCanReadDevice);
   const hasLiveData = useSelector(selectHasLiveData);
+  const problem = useSelector(selectCurrentProblem, shallowEqual);
 
   const handleRetry = () => dispatch(loadActiveFaults());
 
   if (events.length > 0) {
+    const isErrorUnlisted = problem?.severity === 'error' && !problem.event;
     return (
       <TabContent>
         {error && <RetryNotice error={error} onRetry={handleRetry} />}
         {!isCurrent && <OutdatedNotice />}
+        {isErrorUnlisted && <CauseNotice cause={problem} />}
         {events.map(event => (
           <FaultCard key={event.seq} event={event} />
         ))}
@@ -38,10 +43,10 @@ const ActiveTab = () => {
     );
   }
 
-  // An empty list means "no faults" only while it is known to be current.
+  // An empty list means "no faults" only while it is current and telemetry agrees.
   const renderEmptyList = () => {
     if (isCurrent) {
-      return <NoActiveFaults />;
+      return problem ? <CauseNotice cause={problem} /> : <NoActiveFaults />;
     }
     if (canReadDevice && !hasLiveData) {
       return (

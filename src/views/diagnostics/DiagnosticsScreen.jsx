@@ -5,8 +5,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {spacing} from '../../assets/theme';
 import {
-  historyFilterChanged,
-  readCancelled,
+  diagnosticsClosed,
   selectHistoryExport,
   selectIsHistoryEmpty,
   selectUsage,
@@ -44,8 +43,7 @@ const DiagnosticsScreen = () => {
   // A running export would otherwise open the share sheet over another screen.
   useEffect(
     () => () => {
-      dispatch(readCancelled('historyExport'));
-      dispatch(historyFilterChanged('all'));
+      dispatch(diagnosticsClosed());
     },
     [dispatch],
   );

@@ -8,11 +8,10 @@ import {sizes, spacing} from '../../assets/theme';
 import {markDayBoundaries} from '../../domain/events';
 import {selectHistory} from '../../redux/diagnostics/diagnosticsSlice';
 import {loadOlderEvents} from '../../redux/diagnostics/diagnosticsThunks';
-import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
 import EventDialog from './EventDialog';
 import HistoryFooter from './HistoryFooter';
+import HistoryHeader from './HistoryHeader';
 import HistoryRow from './HistoryRow';
-import OutdatedNotice from './OutdatedNotice';
 
 // A new event comes into view at the top, and moves nothing further down.
 const SCROLL_ANCHORING = {autoscrollToTopThreshold: sizes.listRow};
@@ -23,7 +22,6 @@ const getRowType = row => (row.isFirstOfDay ? 'withHeader' : 'plain');
 const HistoryList = ({events}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const canReadDevice = useSelector(selectCanReadDevice);
   const hasFailed = useSelector(state => selectHistory(state).error !== null);
   const [openSeq, setOpenSeq] = useState(null);
   const rows = useMemo(() => markDayBoundaries(events), [events]);
@@ -48,7 +46,7 @@ const HistoryList = ({events}) => {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         onEndReached={handleEndReached}
         onEndReachedThreshold={1}
-        ListHeaderComponent={canReadDevice ? null : OutdatedNotice}
+        ListHeaderComponent={HistoryHeader}
         ListFooterComponent={<HistoryFooter eventCount={events.length} />}
         contentContainerStyle={styles.content}
       />

@@ -11,8 +11,8 @@ import {
 } from '../../redux/diagnostics/diagnosticsSlice';
 import {
   changeHistoryFilter,
+  loadFirstMatch,
   loadOlderEvents,
-  reloadHistory,
 } from '../../redux/diagnostics/diagnosticsThunks';
 import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
 import Button from '../components/Button';
@@ -34,10 +34,9 @@ const HistoryTab = () => {
     [events, filter],
   );
 
-  // Runs again after a reconnect, because events may have been missed.
   useEffect(() => {
     if (canReadDevice) {
-      dispatch(reloadHistory());
+      dispatch(loadFirstMatch());
       return () => {
         dispatch(readCancelled('history'));
       };

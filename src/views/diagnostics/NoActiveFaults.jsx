@@ -1,27 +1,24 @@
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
 
-import {selectCurrentCause} from '../../redux/diagnostics/monitorSelectors';
+import {selectOutputOffCause} from '../../redux/diagnostics/monitorSelectors';
 import EmptyState from '../components/EmptyState';
 import CauseNotice from '../monitor/CauseNotice';
 
-/** The log has no active event, but telemetry can still show a problem. */
+/** A healthy lock can still have its output off, so the reason is shown too. */
 const NoActiveFaults = () => {
   const {t} = useTranslation();
-  const cause = useSelector(selectCurrentCause, shallowEqual);
-  const hasProblem = cause !== null && cause.severity !== 'info';
+  const offCause = useSelector(selectOutputOffCause, shallowEqual);
 
   return (
     <>
-      {cause && <CauseNotice cause={cause} />}
-      {!hasProblem && (
-        <EmptyState
-          icon="check"
-          tone="ok"
-          title={t('diagnostics.active.emptyTitle')}
-          message={t('diagnostics.active.emptyMessage')}
-        />
-      )}
+      {offCause && <CauseNotice cause={offCause} />}
+      <EmptyState
+        icon="check"
+        tone="ok"
+        title={t('diagnostics.active.emptyTitle')}
+        message={t('diagnostics.active.emptyMessage')}
+      />
     </>
   );
 };

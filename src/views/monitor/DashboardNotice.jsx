@@ -5,6 +5,7 @@ import {shallowEqual, useSelector} from 'react-redux';
 import {radii, spacing, tones} from '../../assets/theme';
 import {
   selectCurrentCause,
+  selectCurrentProblem,
   selectHasLiveData,
 } from '../../redux/diagnostics/monitorSelectors';
 import {selectIsUpdateRunning} from '../../redux/firmware/firmwareSlice';
@@ -14,18 +15,22 @@ import CauseNotice from './CauseNotice';
 import StaleNotice from './StaleNotice';
 import {SEVERITY_APPEARANCE} from './stateAppearance';
 
+// An update needs standby, so advice on switching the output on would end it.
+const selectNoticeCause = state =>
+  selectIsUpdateRunning(state)
+    ? selectCurrentProblem(state)
+    : selectCurrentCause(state);
+
 /** A fault leads to Diagnostics; an output that is merely OFF, to the path. */
 const DashboardNotice = () => {
   const navigation = useNavigation();
   const hasLiveData = useSelector(selectHasLiveData);
-  const cause = useSelector(selectCurrentCause, shallowEqual);
-  const isUpdateRunning = useSelector(selectIsUpdateRunning);
+  const cause = useSelector(selectNoticeCause, shallowEqual);
 
   if (!hasLiveData) {
     return <StaleNotice />;
   }
-  // An update needs standby, so advice on switching the output on would end it.
-  if (!cause || (isUpdateRunning && cause.severity === 'info')) {
+  if (!cause) {
     return null;
   }
 

@@ -5,6 +5,7 @@ import {useSelector, useStore} from 'react-redux';
 import {
   selectDeviceInfo,
   selectDeviceName,
+  selectSerial,
 } from '../../redux/connection/connectionSlice';
 import {disconnectDevice} from '../../redux/connection/connectionThunks';
 import {selectIsUpdateRunning} from '../../redux/firmware/firmwareSlice';
@@ -26,15 +27,16 @@ const DashboardScreen = ({navigation}) => {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   // The screen unmounts after its closing animation, so its content stays intact
-  // while it is visible.
-  useEffect(
-    () => () => {
-      if (!selectIsUpdateRunning(store.getState())) {
+  // while it is visible. By then the session may be the next lock's.
+  useEffect(() => {
+    const serial = selectSerial(store.getState());
+    return () => {
+      const state = store.getState();
+      if (selectSerial(state) === serial && !selectIsUpdateRunning(state)) {
         store.dispatch(disconnectDevice());
       }
-    },
-    [store],
-  );
+    };
+  }, [store]);
 
   return (
     <DeviceScreen

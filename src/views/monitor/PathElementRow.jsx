@@ -45,7 +45,7 @@ const getDetailKey = (sample, element) => {
     return null;
   }
   if (element === 'magnet' && sample.magnet === 'fault') {
-    return 'monitor.path.lockingFault';
+    return 'monitor.causes.magnetFault.title';
   }
   if (element === 'safetyOutput' || element === 'magnet') {
     return `values.${element}.${sample[element]}`;

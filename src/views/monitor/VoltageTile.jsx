@@ -8,8 +8,7 @@ import {
 } from '../../redux/diagnostics/monitorSelectors';
 import {useFormatters} from '../hooks/useFormatters';
 import Tile from './Tile';
-
-const BADGE_ICONS = {low: 'arrow-downward', high: 'arrow-upward'};
+import {VOLTAGE_LEVEL_APPEARANCE} from './stateAppearance';
 
 const VoltageTile = () => {
   const {t} = useTranslation();
@@ -24,9 +23,8 @@ const VoltageTile = () => {
       return {value, icon: 'bolt', tone: 'ok'};
     }
     const badge = {
+      ...VOLTAGE_LEVEL_APPEARANCE[level],
       label: t(`monitor.voltageLevel.${level}`),
-      icon: BADGE_ICONS[level],
-      tone: 'warning',
     };
     return {value, icon: 'bolt', tone: 'warning', badge};
   };

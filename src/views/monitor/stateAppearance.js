@@ -29,6 +29,11 @@ export const STATE_APPEARANCE = {
   },
 };
 
+export const VOLTAGE_LEVEL_APPEARANCE = {
+  low: {icon: 'arrow-downward', tone: 'warning'},
+  high: {icon: 'arrow-upward', tone: 'warning'},
+};
+
 export const SEVERITY_APPEARANCE = {
   error: {icon: 'error', tone: 'fault'},
   warning: {icon: 'warning', tone: 'warning'},

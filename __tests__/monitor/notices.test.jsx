@@ -1,0 +1,59 @@
+import {screen} from '@testing-library/react-native';
+
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {advanceTime, press, waitForText} from '../support/renderApp';
+import {renderConnectedApp} from './renderConnectedApp';
+
+const STUCK_OUTPUT_TITLE = 'Safety output did not switch off';
+
+const openGateWithStuckOutput = lock => {
+  lock.setBehavior({isOutputStuckOn: true});
+  lock.setGate('open');
+};
+
+test('the notice names an active error and leads to Diagnostics', async () => {
+  await renderConnectedApp({prepareLock: lock => lock.setFault('E104')});
+
+  await press(/Gate did not lock/);
+
+  expect(screen.getByRole('tab', {name: 'Active (1)'})).toBeSelected();
+});
+
+test('the notice says why the output of a healthy lock is off', async () => {
+  await renderConnectedApp({serial: STANDALONE_SERIAL});
+
+  expect(screen.getByText('Output is off: Lock is in standby')).toBeVisible();
+});
+
+test('a wear warning does not hide why the output is off', async () => {
+  const {lock} = await renderConnectedApp({
+    prepareLock: item => item.setFault('W205'),
+  });
+
+  lock.setSafetyInput('tripped');
+
+  expect(
+    await waitForText('Output is off: Safety input is tripped'),
+  ).toBeVisible();
+});
+
+test.each([
+  ['the Dashboard', null],
+  ['the Electrical Path', 'Electrical path'],
+  ['Diagnostics', /^Diagnostics/],
+])(
+  '%s reports an output that stays ON with the gate open',
+  async (_screenName, linkName) => {
+    const {lock} = await renderConnectedApp({
+      prepareLock: item => item.setFault('W205'),
+    });
+    if (linkName) {
+      await press(linkName);
+    }
+
+    openGateWithStuckOutput(lock);
+    await advanceTime(1600);
+
+    expect(screen.getByText(STUCK_OUTPUT_TITLE)).toBeVisible();
+  },
+);
