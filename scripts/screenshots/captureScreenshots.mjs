@@ -7,18 +7,16 @@
  */
 import {mkdir, readdir, rm} from 'node:fs/promises';
 import path from 'node:path';
-import {setTimeout as sleep} from 'node:timers/promises';
 
 import {PHONE_VIEWPORT, startPreview} from '../browser/startPreview.mjs';
 import {writeContactSheets} from './contactSheets.mjs';
 import {findTextDefects} from './findTextDefects.mjs';
 import {scaleText} from './scaleText.mjs';
+import {waitForLayout} from './waitForLayout.mjs';
 
 const SCENES_DIRECTORY = new URL('./scenes/', import.meta.url);
 const OUTPUT_DIRECTORY = 'screenshots';
 const START_TIME = new Date('2027-01-11T09:41:00Z');
-const RESIZE_DELAY_MS = 50;
-const LAYOUT_DELAY_MS = 150;
 
 const REGULAR = {viewport: PHONE_VIEWPORT, columnCount: 5, rowCount: 1};
 const SMALL = {
@@ -59,14 +57,11 @@ const applyVariant = async (app, {language, viewport, fontScale = 1}) => {
     {language, fontScale},
   );
   // Only a resize publishes the font scale, and two variants can share a size.
-  await app.page.setViewportSize({...viewport, height: viewport.height + 1});
-  await sleep(RESIZE_DELAY_MS);
-  await app.page.setViewportSize(viewport);
-  await sleep(RESIZE_DELAY_MS);
-  await app.page.evaluate(scaleText, fontScale);
-  await sleep(LAYOUT_DELAY_MS);
-  // Lists mount other rows once they have measured the scaled ones.
-  await app.page.evaluate(scaleText, fontScale);
+  for (const height of [viewport.height + 1, viewport.height]) {
+    await app.page.setViewportSize({...viewport, height});
+    await app.page.evaluate(waitForLayout);
+    await app.page.evaluate(scaleText, fontScale);
+  }
 };
 
 const runScene = async (preview, scene, directory, shots) => {
