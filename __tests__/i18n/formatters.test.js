@@ -34,3 +34,13 @@ test.each([
 
   expect(getFormatters(language).formatDateTime(time)).toBe(expected);
 });
+
+test.each([
+  [0, '0 kB'],
+  [1, '1 kB'],
+  [524288, '524 kB'],
+  [999600, '1 MB'],
+  [4194304, '4.2 MB'],
+])('%d bytes read %s', (byteCount, expected) => {
+  expect(getFormatters('en').formatByteCount(byteCount)).toBe(expected);
+});

@@ -26,7 +26,12 @@ export const formatDateIn = (language, time, options) => {
 };
 
 /** Uses decimal units, as the file managers of both platforms do. */
-export const formatByteCountIn = (language, byteCount) =>
-  byteCount >= 1e6
+export const formatByteCountIn = (language, byteCount) => {
+  const kilobyteCount = Math.max(
+    Math.round(byteCount / 1e3),
+    byteCount > 0 ? 1 : 0,
+  );
+  return kilobyteCount >= 1e3
     ? `${formatNumberIn(language, byteCount / 1e6, {maximumFractionDigits: 1})} MB`
-    : `${formatNumberIn(language, Math.ceil(byteCount / 1e3))} kB`;
+    : `${formatNumberIn(language, kilobyteCount)} kB`;
+};
