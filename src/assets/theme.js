@@ -45,6 +45,9 @@ export const typography = {
 
 export const MAX_FONT_SCALE = 2;
 
+// Bars never scroll, so at 200% they would leave no room for the content.
+export const MAX_BAR_FONT_SCALE = 1.4;
+
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24};
 
 export const radii = {input: 8, button: 10, card: 12, dialog: 16, pill: 999};

@@ -30,7 +30,12 @@ const SCREENS = {
   Settings: SettingsScreen,
 };
 
-const SCREEN_OPTIONS = {headerShown: false, cardStyle: {flex: 1}};
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  cardStyle: {flex: 1},
+  // With the default of 50, dragging a slider from its minimum swipes back on iOS.
+  gestureResponseDistance: 24,
+};
 
 const APP_BANNERS = (
   <>

@@ -11,9 +11,6 @@ import {colors, sizes, spacing} from '../../assets/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
-// The bar never scrolls, so at 200% it would take a third of a small screen.
-const MAX_APP_BAR_FONT_SCALE = 1.4;
-
 const AppBar = ({title, subtitle, action}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -36,7 +33,7 @@ const AppBar = ({title, subtitle, action}) => {
           role="heading"
           variant="title"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_APP_BAR_FONT_SCALE}
+
           style={styles.title}>
           {title}
         </AppText>
@@ -44,7 +41,7 @@ const AppBar = ({title, subtitle, action}) => {
           <AppText
             variant="caption"
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_APP_BAR_FONT_SCALE}
+
             style={styles.subtitle}>
             {subtitle}
           </AppText>

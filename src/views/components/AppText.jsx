@@ -1,6 +1,10 @@
+import {useContext} from 'react';
 import {StyleSheet, Text} from 'react-native';
 
-import {MAX_FONT_SCALE, colors, tones, typography} from '../../assets/theme';
+import {colors, tones, typography} from '../../assets/theme';
+import {MaxFontScaleContext} from './maxFontScaleContext';
+
+const SOFT_HYPHEN = '\u00ad';
 
 /**
  * @param {keyof typography} [props.variant]
@@ -13,20 +17,31 @@ const AppText = ({
   isCentered,
   isTabular,
   style,
+  children,
   ...textProps
-}) => (
-  <Text
-    maxFontSizeMultiplier={MAX_FONT_SCALE}
-    style={[
-      typography[variant],
-      {color: tone ? tones[tone].color : colors.text},
-      isCentered && styles.centered,
-      isTabular && styles.tabular,
-      style,
-    ]}
-    {...textProps}
-  />
-);
+}) => {
+  const maxFontScale = useContext(MaxFontScaleContext);
+  // Android ignores soft hyphens unless hyphenation is on. It stays off
+  // elsewhere, because it follows the phone's language and splits names.
+  const hasSoftHyphen =
+    typeof children === 'string' && children.includes(SOFT_HYPHEN);
+
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScale}
+      android_hyphenationFrequency={hasSoftHyphen ? 'normal' : 'none'}
+      style={[
+        typography[variant],
+        {color: tone ? tones[tone].color : colors.text},
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}>
+      {children}
+    </Text>
+  );
+};
 
 const styles = StyleSheet.create({
   centered: {textAlign: 'center'},

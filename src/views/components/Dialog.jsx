@@ -1,19 +1,28 @@
-import {useContext, useEffect, useId} from 'react';
+import {useContext, useEffect, useId, useRef} from 'react';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, radii, shadows, sizes, spacing} from '../../assets/theme';
+import {
+  MAX_FONT_SCALE,
+  colors,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+} from '../../assets/theme';
 import {useIsCompact} from '../hooks/useIsCompact';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
 import FadeIn from './FadeIn';
+import FormScrollView from './FormScrollView';
 import {DialogContext} from './dialogContext';
+import {MaxFontScaleContext} from './maxFontScaleContext';
 
 /**
  * A centred dialog that is open while it is mounted. A touch outside does not
@@ -21,15 +30,21 @@ import {DialogContext} from './dialogContext';
  *
  * @param {ReactNode[]} [props.buttons] Keyed buttons; they stay in view while
  *   the content scrolls.
- * @param {Function} props.onClose Called for the Android back button.
+ * @param {Function} props.onClose Called for the Android back button and
+ *   VoiceOver's escape gesture.
  */
 const Dialog = ({title, message, buttons, onClose, children}) => {
   const id = useId();
+  const scrollRef = useRef(null);
   const {presentedId, requestPresentation} = useContext(DialogContext);
   const insets = useSafeAreaInsets();
   const padding = useIsCompact() ? spacing.lg : spacing.xl;
 
-  useEffect(() => requestPresentation(id), [id, requestPresentation]);
+  useEffect(() => {
+    // A keyboard that is already open sends no event, and would cover the buttons.
+    Keyboard.dismiss();
+    return requestPresentation(id);
+  }, [id, requestPresentation]);
 
   if (presentedId !== id) {
     return null;
@@ -41,40 +56,44 @@ const Dialog = ({title, message, buttons, onClose, children}) => {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => scrollRef.current?.flashScrollIndicators()}
       onRequestClose={() => onClose()}>
-      <FadeIn style={styles.scrim}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View
-            style={[
-              styles.area,
-              {marginTop: insets.top, marginBottom: insets.bottom},
-            ]}>
-            <View style={[styles.dialog, {paddingVertical: padding}]}>
-              <ScrollView
-                bounces={false}
-                keyboardShouldPersistTaps="handled"
-                style={styles.scroll}
-                contentContainerStyle={[
-                  styles.content,
-                  {paddingHorizontal: padding},
-                ]}>
-                {title && (
-                  <AppText role="heading" variant="heading">
-                    {title}
-                  </AppText>
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>
+        <FadeIn style={styles.scrim} onAccessibilityEscape={() => onClose()}>
+          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+            <View
+              style={[
+                styles.area,
+                {marginTop: insets.top, marginBottom: insets.bottom},
+              ]}>
+              <View style={[styles.dialog, {paddingVertical: padding}]}>
+                <FormScrollView
+                  ref={scrollRef}
+                  bounces={false}
+                  persistentScrollbar
+                  style={styles.scroll}
+                  contentContainerStyle={[
+                    styles.content,
+                    {paddingHorizontal: padding},
+                  ]}>
+                  {title && (
+                    <AppText role="heading" variant="heading">
+                      {title}
+                    </AppText>
+                  )}
+                  {message && <AppText tone="neutral">{message}</AppText>}
+                  {children}
+                </FormScrollView>
+                {buttons && (
+                  <View style={{paddingHorizontal: padding}}>
+                    <ButtonRow>{buttons}</ButtonRow>
+                  </View>
                 )}
-                {message && <AppText tone="neutral">{message}</AppText>}
-                {children}
-              </ScrollView>
-              {buttons && (
-                <View style={{paddingHorizontal: padding}}>
-                  <ButtonRow>{buttons}</ButtonRow>
-                </View>
-              )}
+              </View>
             </View>
-          </View>
-        </KeyboardAvoidingView>
-      </FadeIn>
+          </KeyboardAvoidingView>
+        </FadeIn>
+      </MaxFontScaleContext>
     </Modal>
   );
 };

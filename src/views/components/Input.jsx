@@ -1,5 +1,13 @@
-import {useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Platform, StyleSheet, TextInput} from 'react-native';
 
 import {
   MAX_FONT_SCALE,
@@ -10,10 +18,52 @@ import {
   tones,
   typography,
 } from '../../assets/theme';
+import {FocusedInputContext} from './focusedInputContext';
+
+// Android opens no keyboard for an input that is focused before its window is,
+// as with `autoFocus` in a dialog.
+const ANDROID_AUTO_FOCUS_DELAY_MS = 250;
 
 /** A bordered TextInput. `label` is for screen readers; TextField shows it. */
-const Input = ({label, isInvalid, multiline, style, onBlur, ...inputProps}) => {
+const Input = ({
+  ref,
+  label,
+  isInvalid,
+  multiline,
+  autoFocus,
+  style,
+  onBlur,
+  ...inputProps
+}) => {
+  const {t} = useTranslation();
+  const inputRef = useRef(null);
+  const focusedInputRef = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
+  const isAutoFocusDelayed = autoFocus && Platform.OS === 'android';
+
+  useImperativeHandle(ref, () => inputRef.current, []);
+
+  useEffect(() => {
+    if (isAutoFocusDelayed) {
+      const timer = setTimeout(
+        () => inputRef.current.focus(),
+        ANDROID_AUTO_FOCUS_DELAY_MS,
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [isAutoFocusDelayed]);
+
+  useLayoutEffect(() => {
+    if (isFocused && focusedInputRef) {
+      const input = inputRef.current;
+      focusedInputRef.current = input;
+      return () => {
+        if (focusedInputRef.current === input) {
+          focusedInputRef.current = null;
+        }
+      };
+    }
+  }, [focusedInputRef, isFocused]);
 
   const handleBlur = event => {
     setIsFocused(false);
@@ -22,11 +72,14 @@ const Input = ({label, isInvalid, multiline, style, onBlur, ...inputProps}) => {
 
   return (
     <TextInput
+      ref={inputRef}
       aria-label={label}
       aria-invalid={isInvalid}
       multiline={multiline}
-      // iOS number pads have no return key; "done" adds a toolbar that closes them.
+      autoFocus={autoFocus && !isAutoFocusDelayed}
       returnKeyType={multiline ? 'default' : 'done'}
+      // iOS number pads have no return key, and get a toolbar with this button.
+      inputAccessoryViewButtonLabel={t('actions.done')}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.secondaryText}
       onFocus={() => setIsFocused(true)}

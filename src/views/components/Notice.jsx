@@ -21,11 +21,11 @@ const Notice = ({tone = 'warning', icon, title, message, children}) => {
     <View style={[styles.notice, {backgroundColor: tones[tone].tint}]}>
       <Icon name={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" tone={tone}>
+        <AppText variant="bodyStrong" tone={tone} style={styles.text}>
           {title}
         </AppText>
         {message && (
-          <AppText variant="secondary" isTabular>
+          <AppText variant="secondary" isTabular style={styles.text}>
             {message}
           </AppText>
         )}
@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   texts: {flex: 1, alignItems: 'flex-start', paddingTop: 1},
+  text: {alignSelf: 'stretch'},
 });
 
 export default Notice;

@@ -1,11 +1,13 @@
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {colors, spacing} from '../../assets/theme';
+import {MAX_BAR_FONT_SCALE, colors, spacing} from '../../assets/theme';
 import AppBar from './AppBar';
+import FormScrollView from './FormScrollView';
 import Toast from './Toast';
 import {AppBannersContext} from './appBannersContext';
+import {MaxFontScaleContext} from './maxFontScaleContext';
 
 /**
  * The frame of every screen: app bar, banners, content and a footer that stays
@@ -36,26 +38,29 @@ const Screen = ({
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}>
-      <AppBar title={title} subtitle={subtitle} action={action} />
-      {banner}
-      {appBanners}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <AppBar title={title} subtitle={subtitle} action={action} />
+        {banner}
+        {appBanners}
+      </MaxFontScaleContext>
       <View style={[styles.body, {paddingBottom: bodyInset}]}>
         {hasOwnList ? (
           children
         ) : (
-          <ScrollView
+          <FormScrollView
             ref={scrollRef}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         <Toast bottomInset={bodyInset} />
       </View>
       {footer && (
         <View
           style={[styles.footer, {paddingBottom: insets.bottom + spacing.md}]}>
-          {footer}
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+            {footer}
+          </MaxFontScaleContext>
         </View>
       )}
     </KeyboardAvoidingView>

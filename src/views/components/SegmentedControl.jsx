@@ -1,13 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 
-import {
-  colors,
-  radii,
-  shadows,
-  sizes,
-  spacing,
-  tones,
-} from '../../assets/theme';
+import {colors, radii, shadows, sizes, spacing} from '../../assets/theme';
 import {useIsCompact} from '../hooks/useIsCompact';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -56,7 +49,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radii.button,
-    backgroundColor: tones.neutral.tint,
+    backgroundColor: colors.divider,
   },
   target: {
     flexGrow: 1,

@@ -12,7 +12,10 @@ export const useAnnouncement = text => {
   useEffect(() => {
     const isCovered = navigation?.isFocused() === false;
     if (text && !isCovered) {
-      AccessibilityInfo.announceForAccessibility(text);
+      // Without the queue, VoiceOver speaks only the last of several texts.
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+        queue: true,
+      });
     }
   }, [navigation, text]);
 };
