@@ -6,16 +6,23 @@ delete Object.groupBy;
 delete Intl.PluralRules;
 delete Intl.RelativeTimeFormat;
 
-// Simulated locks and sessions run intervals, which must not outlive their test.
-afterEach(() => {
-  jest.clearAllTimers();
-});
-
 // The stack navigator reads this deprecated React Native export on import.
 const EXPECTED_WARNING = 'InteractionManager has been deprecated';
-const {warn} = console;
-console.warn = (message, ...details) => {
-  if (!String(message).startsWith(EXPECTED_WARNING)) {
-    warn(message, ...details);
+
+const consoleMessages = [];
+const recordMessage = (...parts) => {
+  if (!String(parts[0]).startsWith(EXPECTED_WARNING)) {
+    consoleMessages.push(parts.join(' '));
   }
 };
+console.error = recordMessage;
+console.warn = recordMessage;
+
+afterEach(() => {
+  // Simulated locks and sessions run timers, which must not outlive their test.
+  jest.clearAllTimers();
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) {
+    throw new Error(`unexpected console output:\n${messages.join('\n')}`);
+  }
+});
