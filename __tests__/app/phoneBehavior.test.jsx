@@ -58,6 +58,17 @@ test('an announcement does not interrupt the previous one', () => {
   ).toHaveBeenLastCalledWith('Gate is open', {queue: true});
 });
 
+test('going back announces the title of the uncovered screen', async () => {
+  await renderApp();
+  await press('Settings');
+
+  await press('Go back');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('Projects', {queue: true});
+});
+
 test('opening a dialog closes the keyboard', async () => {
   await renderApp();
   await press('Settings');

@@ -1,4 +1,5 @@
 import {
+  useIsFocused,
   useNavigation,
   useNavigationState,
   useRoute,
@@ -8,6 +9,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, sizes, spacing} from '../../assets/theme';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import AppText from './AppText';
 import IconButton from './IconButton';
 
@@ -17,6 +19,8 @@ const AppBar = ({title, subtitle, action}) => {
   const {key} = useRoute();
   const isRoot = useNavigationState(state => state.routes[0].key === key);
   const insets = useSafeAreaInsets();
+  // The JavaScript stack does not tell screen readers that the screen changed.
+  useAnnouncement(useIsFocused() ? title : null);
 
   return (
     <View style={[styles.bar, {paddingTop: insets.top}]}>

@@ -1,0 +1,29 @@
+import {PHONE_VIEWPORT} from '../scripts/browser/startPreview.mjs';
+import {testApp} from './previewFixture.mjs';
+
+const KEYBOARD_HEIGHT = 400;
+
+/** On a phone the keyboard shortens the screen, as this resize does. */
+const openKeyboard = app =>
+  app.page.setViewportSize({
+    ...PHONE_VIEWPORT,
+    height: PHONE_VIEWPORT.height - KEYBOARD_HEIGHT,
+  });
+
+const waitUntilFocusedFieldIsUncovered = app =>
+  app.page.waitForFunction(() => {
+    const field = document.activeElement;
+    const {left, width, bottom} = field.getBoundingClientRect();
+    return document.elementFromPoint(left + width / 2, bottom - 4) === field;
+  });
+
+testApp('the keyboard does not cover the focused field', async app => {
+  await app.press('Create');
+  await app.fill('Name', 'Line 3');
+  await app.press('Add device');
+  await app.getByLabel('Release delay').click();
+
+  await openKeyboard(app);
+
+  await waitUntilFocusedFieldIsUncovered(app);
+});
