@@ -32,6 +32,15 @@ test('a lock that matches its device shows no differences', async () => {
   expect(screen.getByText('No differences')).toBeOnTheScreen();
 });
 
+test('a match is not claimed while the lock is out of reach', async () => {
+  const {lock} = await openCompare([buildLinkedProject()]);
+
+  lock.setInRange(false);
+
+  await waitForText('Waiting for the lock');
+  expect(screen.queryByText('No differences')).toBeNull();
+});
+
 test('Compare reads the lock afresh, and Apply waits for every choice', async () => {
   await openCompare([buildLinkedProject()], {
     lockChanges: {autoRelock: true, releaseDelayMs: 100},

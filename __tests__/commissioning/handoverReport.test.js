@@ -98,7 +98,7 @@ test('a failed test is an open item with its date', async () => {
   );
 
   expect(getSectionText(text, 'Open items')).toContain(
-    'The functional test failed on 8 Jan 2027',
+    'A functional test at this gate failed on 8 Jan 2027',
   );
 });
 
@@ -107,6 +107,12 @@ test('a record of changed settings is not listed as a sign-off', async () => {
 
   expect(getSectionText(text, 'Functional tests')).not.toContain('gate 11');
   expect(getSectionText(text, 'Earlier records')).toContain('Press gate 11');
+});
+
+test('an earlier record has no tick that could pass for a sign-off', async () => {
+  const {text} = await shareReport(createFullLineProject());
+
+  expect(getSectionText(text, 'Earlier records')).not.toContain('✓');
 });
 
 test('the record of a deleted device stays in the report', async () => {
@@ -145,7 +151,7 @@ test('the report follows the language and the delay unit', async () => {
 
   expect(text).toContain('<html lang="de">');
   expect(getSectionText(text, 'Einstellungen')).toContain(
-    'Press gate 1 Ruhestromprinzip 2 s Zweikanalig 20,4 V',
+    'Press gate 1 SL250201 Ruhestromprinzip 2 s Zweikanalig 20,4 V',
   );
 });
 

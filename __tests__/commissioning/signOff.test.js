@@ -1,6 +1,9 @@
 import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
 import {APP_VERSION} from '../../src/domain/appVersion';
-import {findNextDevice} from '../../src/domain/commissioningProgress';
+import {
+  findMasterToCheck,
+  findNextDevice,
+} from '../../src/domain/commissioningProgress';
 import {deriveDeviceStatuses} from '../../src/domain/deviceStatus';
 import {updateDevice} from '../../src/domain/projectEdits';
 import {
@@ -16,7 +19,11 @@ import {
 import {saveProject} from '../../src/redux/projects/projectThunks';
 import {selectSettings} from '../../src/redux/settings/settingsSlice';
 import {advance, settle} from '../connection/sessionSupport';
-import {buildProject, createMaster} from '../projects/projectTestData';
+import {
+  buildNetworkProject,
+  buildProject,
+  createMaster,
+} from '../projects/projectTestData';
 import {operateGate} from './commissioningSupport';
 import {passTest, SIGN_OFF_FIELDS, startTestStep} from './wizardSupport';
 
@@ -186,5 +193,25 @@ describe('findNextDevice', () => {
     const statuses = {A: 'signedOff', B: 'signedOff', D: 'signedOff'};
 
     expect(findNextDevice(DEVICES, statuses, 'C')).toBeNull();
+  });
+});
+
+describe('findMasterToCheck', () => {
+  const {devices} = buildNetworkProject();
+  const [master, slave, , standalone] = devices;
+  const SIGNED_OFF = {A: 'signedOff', B: 'signedOff', Hatch: 'signedOff'};
+
+  test('the last slave of a network names its master', () => {
+    expect(findMasterToCheck(devices, SIGNED_OFF, slave)).toBe(master);
+  });
+
+  test('a slave names no master while another slave is open', () => {
+    expect(
+      findMasterToCheck(devices, {...SIGNED_OFF, B: 'notLinked'}, slave),
+    ).toBeNull();
+  });
+
+  test('a standalone device names no master', () => {
+    expect(findMasterToCheck(devices, SIGNED_OFF, standalone)).toBeNull();
   });
 });

@@ -2,7 +2,9 @@ import {screen} from '@testing-library/react-native';
 
 import {createFullLineProject} from '../../dev/sampleProjects';
 import {FIRST_SLAVE_SERIAL} from '../../dev/simulator/sampleSite';
+import {findDevice} from '../../src/domain/projectEdits';
 import {STATUS} from '../../src/protocol/constants';
+import {selectProjects} from '../../src/redux/projects/projectsSlice';
 import {renderWithProjects} from '../projects/renderWithProjects';
 import {
   advanceTime,
@@ -41,6 +43,17 @@ describe('the wizard', () => {
     const {lock} = await openWizard();
 
     expect(lock.isIdentifying()).toBe(true);
+  });
+
+  test('connecting to another lock from Identify frees the planned device', async () => {
+    const {store} = await openWizard();
+
+    await press('No');
+    await press(/^Connect to another lock/);
+
+    await waitUntil(() => screen.queryByRole('button', {name: /SL240117/}));
+    const [projectData] = selectProjects(store.getState());
+    expect(findDevice(projectData, 'Robot cell').serial).toBeNull();
   });
 
   test('a lock that already matches is signed off without a write', async () => {

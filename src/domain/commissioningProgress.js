@@ -1,4 +1,9 @@
 import {findLatestRecords} from './deviceStatus';
+import {listNetworks} from './networks';
+
+/** An imported record can lack the device name. */
+export const getRecordName = record =>
+  record.configSnapshot.name ?? record.serial;
 
 /**
  * @param {import('./projectSchema').ProjectData} projectData
@@ -26,4 +31,23 @@ export const findNextDevice = (devices, statuses, deviceId) => {
       ({id}) => !['signedOff', 'incompleteNetwork'].includes(statuses[id]),
     ) ?? null
   );
+};
+
+/**
+ * The wizard never writes a node table, so that is due after a master and after
+ * the last open slave of a network.
+ *
+ * @returns {import('./projectSchema').PlannedDevice|null} The master to check
+ *   after the sign-off of `device`.
+ */
+export const findMasterToCheck = (devices, statuses, device) => {
+  if (device.role === 'master') {
+    return device;
+  }
+  const network = listNetworks(devices).find(
+    ({master}) => master.id === device.masterId,
+  );
+  return network?.slaves.every(({id}) => statuses[id] === 'signedOff')
+    ? network.master
+    : null;
 };

@@ -2,6 +2,7 @@ import uuid from 'react-native-uuid';
 
 import {AppError} from './appError';
 import {findDifferingFields, pickConfig} from './deviceConfig';
+import {listNetworks} from './networks';
 import {
   addDevice,
   findDevice,
@@ -9,7 +10,7 @@ import {
   replaceDevice,
   updateDevice,
 } from './projectEdits';
-import {findDeviceConflict, listMasters} from './topology';
+import {findDeviceConflict} from './topology';
 
 /** @typedef {{deviceInfo: Object, deviceConfig: Object}} ConnectedLock */
 
@@ -159,10 +160,10 @@ export const addLinkedDevice = (projectData, lock, master) => {
 export const listMasterOptions = (devices, deviceId, nodeAddress) => {
   const otherDevices = devices.filter(device => device.id !== deviceId);
   const slave = {id: deviceId, role: 'slave', serial: null, nodeAddress};
-  return listMasters(otherDevices).map(master => ({
+  return listNetworks(otherDevices).map(({master, slaves}) => ({
     master,
     conflict: findDeviceConflict(
-      [...otherDevices, {...slave, masterId: master.id}],
+      [master, ...slaves, {...slave, masterId: master.id}],
       deviceId,
     ),
   }));

@@ -1,5 +1,5 @@
 import {LOCK_MODES} from '../../domain/enums';
-import {listMasters, listSlaves} from '../../domain/topology';
+import {listNetworks} from '../../domain/networks';
 import {markup, renderRowGroup, renderTable} from './markup';
 
 const NO_VALUE = '–';
@@ -43,11 +43,11 @@ ${rowGroups.length > 0 ? renderTable(columns, rowGroups) : markup`<p>${t('report
 
 const groupByNetwork = (devices, t) =>
   [
-    ...listMasters(devices).map(master => ({
+    ...listNetworks(devices).map(({master, slaves}) => ({
       title: t('report.topology.network', {name: master.name}),
       members: [
         master,
-        ...listSlaves(devices, master.id).sort(
+        ...slaves.sort(
           (first, second) => first.nodeAddress - second.nodeAddress,
         ),
       ],
@@ -58,14 +58,17 @@ const groupByNetwork = (devices, t) =>
     },
   ].filter(({members}) => members.length > 0);
 
-/** A current record has the tested version; otherwise the last seen one is newer. */
+/**
+ * A signed-off device shows only the version that was tested. For any other,
+ * the last seen one is newer.
+ */
 const findFirmwareVersion = (device, context) => {
   const record = context.latestRecords.get(device.id);
   const recordedVersion =
     record?.serial === device.serial ? record.firmwareVersion : null;
   const seenVersion = context.knownDevices[device.serial]?.firmwareVersion;
   return context.statuses[device.id] === 'signedOff'
-    ? (recordedVersion ?? seenVersion)
+    ? recordedVersion
     : (seenVersion ?? recordedVersion);
 };
 
@@ -114,7 +117,7 @@ export const renderSettings = ({projectData, statuses, formatters, t}) => {
     renderRowGroup([
       markup`<b>${device.name}</b>${
         statuses[device.id] === 'signedOff'
-          ? ''
+          ? markup`<small>${device.serial}</small>`
           : markup`<small class="warning">${t('report.settings.plannedOnly')}</small>`
       }`,
       ...fields.map(field =>

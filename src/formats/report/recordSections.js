@@ -1,20 +1,27 @@
+import {getRecordName} from '../../domain/commissioningProgress';
 import {TEST_STEPS} from '../../domain/functionalTest';
 import {markup, renderRowGroup, renderTable} from './markup';
 
-const renderResult = (hasPassed, t) =>
-  hasPassed
+const renderResult = (hasPassed, isCurrent, t) => {
+  if (!hasPassed) {
+    return markup`<b class="fault">${t('records.notPassed')}</b>`;
+  }
+  return isCurrent
     ? markup`<span class="ok">✓ ${t('records.passed')}</span>`
-    : markup`<b class="fault">${t('records.notPassed')}</b>`;
+    : t('records.passed');
+};
 
-const renderRecord = (record, {formatters, t}) => {
+const renderRecord = (record, isCurrent, {formatters, t}) => {
   const {serial, firmwareVersion, note, signedAt} = record;
   const hardware = firmwareVersion
     ? `${serial} · ${t('fields.firmwareVersion')} ${firmwareVersion}`
     : serial;
   return renderRowGroup(
     [
-      markup`<b>${record.configSnapshot.name}</b><small>${hardware}</small>`,
-      ...TEST_STEPS.map(step => renderResult(record.testResults[step], t)),
+      markup`<b>${getRecordName(record)}</b><small>${hardware}</small>`,
+      ...TEST_STEPS.map(step =>
+        renderResult(record.testResults[step], isCurrent, t),
+      ),
       record.technician,
       markup`${formatters.formatDate(signedAt)}<small>${formatters.formatTime(signedAt)}</small>`,
     ],
@@ -22,10 +29,17 @@ const renderRecord = (record, {formatters, t}) => {
   );
 };
 
-const renderSection = (name, records, context) => {
+const renderSection = (records, {isCurrent}, context) => {
   const {t} = context;
+  const sectionKey = isCurrent
+    ? 'report.currentRecords'
+    : 'report.earlierRecords';
   const columns = [
-    {label: t('report.device'), widthPercent: 26},
+    // Only the header row repeats on the next page, so it names the section.
+    {
+      label: t(isCurrent ? 'report.device' : 'report.earlierRecords.column'),
+      widthPercent: 26,
+    },
     ...TEST_STEPS.map(step => ({
       label: t(`functionalTest.steps.${step}`),
       widthPercent: 13,
@@ -36,11 +50,11 @@ const renderSection = (name, records, context) => {
   return records.length === 0
     ? ''
     : markup`
-<h2>${t(`report.${name}.title`)}</h2>
-<p class="intro">${t(`report.${name}.intro`)}</p>
+<h2>${t(`${sectionKey}.title`)}</h2>
+<p class="intro">${t(`${sectionKey}.intro`)}</p>
 ${renderTable(
   columns,
-  records.map(record => renderRecord(record, context)),
+  records.map(record => renderRecord(record, isCurrent, context)),
 )}`;
 };
 
@@ -52,11 +66,12 @@ ${renderTable(
  */
 export const renderRecords = context => {
   const {currentRecords, projectData} = context;
+  const currentRecordSet = new Set(currentRecords);
   const earlierRecords = projectData.commissioning.filter(
-    record => !currentRecords.includes(record),
+    record => !currentRecordSet.has(record),
   );
   return [
-    renderSection('currentRecords', currentRecords, context),
-    renderSection('earlierRecords', earlierRecords, context),
+    renderSection(currentRecords, {isCurrent: true}, context),
+    renderSection(earlierRecords, {isCurrent: false}, context),
   ];
 };

@@ -1,7 +1,9 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 
 import {findDifferingFields} from '../../../domain/deviceConfig';
 import {readLockConfig} from '../../../redux/commissioning/syncThunks';
+import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import WriteFailure from '../../configure/write/WriteFailure';
 import DeviceScreen from '../../connection/DeviceScreen';
 import LinkCard from '../linking/LinkCard';
@@ -18,19 +20,22 @@ import {useSyncChoices} from './useSyncChoices';
 
 const Comparison = ({link, lock, onChangeLink}) => {
   const {t} = useTranslation();
+  const isLinkUp = useSelector(selectIsLinkUp);
   const readRequest = useInitialRequest(readLockConfig);
   const sync = useSync(link, lock);
   const {device} = sync.link;
   const {deviceConfig} = sync.lock;
   const {choices, choose} = useSyncChoices(device, deviceConfig);
   const fields = findDifferingFields(device, deviceConfig);
+  const isMatch = fields.length === 0 && !sync.failure && !sync.applied;
   const screenProps = {
     title: t('compare.title'),
     subtitle: `${link.projectData.project.name} · ${link.device.name}`,
     scrollRef: sync.scrollRef,
   };
 
-  if (!readRequest.hasSucceeded) {
+  // Without a link the choices stay, but a match can no longer be claimed.
+  if (!readRequest.hasSucceeded || (isMatch && !isLinkUp)) {
     return (
       <DeviceScreen {...screenProps}>
         <ReadState request={readRequest} />
@@ -67,9 +72,7 @@ const Comparison = ({link, lock, onChangeLink}) => {
           onChoose={sync.isBusy ? () => {} : choose}
         />
       )}
-      {fields.length === 0 && !sync.failure && (
-        <NoDifferences config={deviceConfig} />
-      )}
+      {isMatch && <NoDifferences config={deviceConfig} />}
       {!sync.isBusy && <LinkCard link={link} onChangeLink={onChangeLink} />}
       <SyncDialogs sync={sync} />
     </DeviceScreen>

@@ -9,7 +9,7 @@ import RadioCard from '../../components/RadioCard';
 import SectionHeader from '../../components/SectionHeader';
 import TileGrid from '../../components/TileGrid';
 import {useFormatters} from '../../hooks/useFormatters';
-import LockModeNote from '../LockModeNote';
+import LockModeNote from '../sync/LockModeNote';
 
 // The German lock mode names do not fit two columns on a narrower phone.
 const MIN_LOCK_MODE_GRID_WIDTH = 380;

@@ -2,8 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import Card from '../../components/Card';
 import Hero from '../../components/Hero';
-import SectionHeader from '../../components/SectionHeader';
-import ConfigCard from '../ConfigCard';
+import ConfigSection from '../ConfigSection';
 
 const NoDifferences = ({config}) => {
   const {t} = useTranslation();
@@ -18,8 +17,7 @@ const NoDifferences = ({config}) => {
           message={t('compare.noDifferences.message')}
         />
       </Card>
-      <SectionHeader title={t('compare.lockSettings')} />
-      <ConfigCard config={config} />
+      <ConfigSection title={t('compare.lockSettings')} config={config} />
     </>
   );
 };

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {findDevice} from '../../../domain/projectEdits';
 import ListCard from '../../components/ListCard';
 import TextButton from '../../components/TextButton';
 import CandidateRow from './CandidateRow';
@@ -12,6 +11,7 @@ const COLLAPSED_ROW_COUNT = 20;
 const CandidateCard = ({candidates, devices, onSelect}) => {
   const {t} = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const namesById = new Map(devices.map(({id, name}) => [id, name]));
   const visibleCandidates = isExpanded
     ? candidates
     : candidates.slice(0, COLLAPSED_ROW_COUNT);
@@ -23,7 +23,7 @@ const CandidateCard = ({candidates, devices, onSelect}) => {
           <CandidateRow
             key={candidate.device.id}
             candidate={candidate}
-            masterName={findDevice({devices}, candidate.device.masterId)?.name}
+            masterName={namesById.get(candidate.device.masterId)}
             onPress={() => onSelect(candidate)}
           />
         ))}

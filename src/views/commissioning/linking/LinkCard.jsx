@@ -1,37 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
 
-import {unlinkLock} from '../../../redux/commissioning/linkThunks';
 import Card from '../../components/Card';
-import ErrorDialog from '../../components/ErrorDialog';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-import MenuDialog from '../../components/MenuDialog';
 import SectionHeader from '../../components/SectionHeader';
 import DeviceAvatar from '../../projects/DeviceAvatar';
+import LinkMenu from './LinkMenu';
 
 /** The planned device of the connected lock, and the ways to correct the link. */
 const LinkCard = ({link: {projectData, device}, onChangeLink}) => {
   const {t} = useTranslation();
-  const dispatch = useDispatch();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [error, setError] = useState(null);
-
-  const menuItems = [
-    {
-      icon: 'swap-horiz',
-      label: t('linking.chooseOther'),
-      onPress: onChangeLink,
-    },
-    {
-      icon: 'link-off',
-      label: t('linking.unlink'),
-      description: t('linking.unlinkDescription'),
-      isDestructive: true,
-      onPress: async () => setError(await dispatch(unlinkLock())),
-    },
-  ];
 
   return (
     <>
@@ -51,14 +31,18 @@ const LinkCard = ({link: {projectData, device}, onChangeLink}) => {
           }
         />
       </Card>
-      {isMenuOpen && (
-        <MenuDialog
-          title={t('linking.change')}
-          items={menuItems}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
-      {error && <ErrorDialog error={error} onClose={() => setError(null)} />}
+      <LinkMenu
+        isOpen={isMenuOpen}
+        title={t('linking.change')}
+        unlinkItem={{
+          icon: 'link-off',
+          label: t('linking.unlink'),
+          description: t('linking.unlinkDescription'),
+          isDestructive: true,
+        }}
+        onChangeLink={onChangeLink}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </>
   );
 };

@@ -72,7 +72,10 @@ const PlannedDeviceList = ({projectData, lock, onLink}) => {
         />
       </ListCard>
       {linkedCandidates.length > 0 && (
-        <SectionHeader title={t('linking.alreadyLinked')} />
+        <SectionHeader
+          title={t('linking.alreadyLinked')}
+          detail={t('linking.replace.hint')}
+        />
       )}
       <CandidateCard
         candidates={linkedCandidates}

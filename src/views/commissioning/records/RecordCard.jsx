@@ -1,5 +1,8 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
+import {spacing} from '../../../assets/theme';
+import {getRecordName} from '../../../domain/commissioningProgress';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
@@ -10,12 +13,11 @@ import {useFormatters} from '../../hooks/useFormatters';
 const RecordCard = ({record, isCurrent, onPress}) => {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {name} = record.configSnapshot;
+  const name = getRecordName(record);
   const tone = isCurrent ? 'ok' : 'neutral';
   const stateText = isCurrent
     ? t('projects.deviceStatus.signedOff')
     : t('records.earlier');
-  const statusLine = `${stateText} · ${record.serial}`;
   const timeText = formatDateTime(record.signedAt);
 
   return (
@@ -26,11 +28,16 @@ const RecordCard = ({record, isCurrent, onPress}) => {
         }
         title={name}
         trailing={<Icon name="chevron-right" />}
-        accessibleLabel={`${name}, ${statusLine}, ${timeText}`}
+        accessibleLabel={`${name}, ${stateText}, ${record.serial}, ${timeText}`}
         onPress={onPress}>
-        <AppText variant="label" tone={tone}>
-          {statusLine}
-        </AppText>
+        <View style={styles.statusLine}>
+          <AppText variant="label" tone={tone}>
+            {stateText}
+          </AppText>
+          <AppText variant="secondary" tone="neutral">
+            {record.serial}
+          </AppText>
+        </View>
         <AppText variant="secondary" tone="neutral">
           {timeText}
         </AppText>
@@ -38,5 +45,9 @@ const RecordCard = ({record, isCurrent, onPress}) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({
+  statusLine: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
+});
 
 export default RecordCard;

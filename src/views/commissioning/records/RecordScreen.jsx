@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {getRecordName} from '../../../domain/commissioningProgress';
 import {TEST_STEPS} from '../../../domain/functionalTest';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -10,7 +11,7 @@ import Screen from '../../components/Screen';
 import SectionHeader from '../../components/SectionHeader';
 import ValueRow from '../../components/ValueRow';
 import {useFormatters} from '../../hooks/useFormatters';
-import ConfigCard from '../ConfigCard';
+import ConfigSection from '../ConfigSection';
 import {useProjectRecords} from './useProjectRecords';
 
 const RecordScreen = ({route}) => {
@@ -29,8 +30,8 @@ const RecordScreen = ({route}) => {
   ].filter(([, value]) => value);
 
   return (
-    <Screen title={record.configSnapshot.name} subtitle={projectName}>
-      {currentRecords.includes(record) ? (
+    <Screen title={getRecordName(record)} subtitle={projectName}>
+      {currentRecords.has(record) ? (
         <Notice
           tone="ok"
           icon="verified"
@@ -67,8 +68,10 @@ const RecordScreen = ({route}) => {
           />
         ))}
       </ListCard>
-      <SectionHeader title={t('records.settings')} />
-      <ConfigCard config={record.configSnapshot} />
+      <ConfigSection
+        title={t('records.settings')}
+        config={record.configSnapshot}
+      />
     </Screen>
   );
 };

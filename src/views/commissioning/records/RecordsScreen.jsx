@@ -39,7 +39,7 @@ const RecordsScreen = ({navigation, route}) => {
           <View style={styles.item}>
             <RecordCard
               record={record}
-              isCurrent={currentRecords.includes(record)}
+              isCurrent={currentRecords.has(record)}
               onPress={() =>
                 navigation.navigate('Record', {projectId, recordId: record.id})
               }

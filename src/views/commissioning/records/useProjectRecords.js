@@ -11,14 +11,16 @@ export const useProjectRecords = projectId => {
   const knownDevices = useSelector(selectKnownDevices);
 
   if (!projectData) {
-    return {records: [], currentRecords: []};
+    return {records: [], currentRecords: new Set()};
   }
   return {
     projectName: projectData.project.name,
     records: [...projectData.commissioning].reverse(),
-    currentRecords: listCurrentRecords(
-      projectData,
-      deriveDeviceStatuses(projectData, knownDevices),
+    currentRecords: new Set(
+      listCurrentRecords(
+        projectData,
+        deriveDeviceStatuses(projectData, knownDevices),
+      ),
     ),
   };
 };

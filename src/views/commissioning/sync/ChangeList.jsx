@@ -7,7 +7,7 @@ import Icon from '../../components/Icon';
 import ListCard from '../../components/ListCard';
 import SectionHeader from '../../components/SectionHeader';
 import {useFormatters} from '../../hooks/useFormatters';
-import LockModeNote from '../LockModeNote';
+import LockModeNote from './LockModeNote';
 
 /** @param {{field: string, oldValue: *, newValue: *}[]} props.changes */
 const ChangeList = ({title, changes}) => {

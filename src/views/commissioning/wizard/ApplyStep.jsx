@@ -9,10 +9,9 @@ import {openTestStep} from '../../../redux/commissioning/wizardThunks';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Card from '../../components/Card';
 import Hero from '../../components/Hero';
-import SectionHeader from '../../components/SectionHeader';
 import TextButton from '../../components/TextButton';
 import WriteFailure from '../../configure/write/WriteFailure';
-import ConfigCard from '../ConfigCard';
+import ConfigSection from '../ConfigSection';
 import Introduction from '../Introduction';
 import ChangeList from '../sync/ChangeList';
 import ReadState from '../sync/ReadState';
@@ -60,8 +59,10 @@ const ApplyStep = ({link, lock}) => {
             message={t(`wizard.apply.${outcome}.message`)}
           />
         </Card>
-        <SectionHeader title={t('compare.lockSettings')} />
-        <ConfigCard config={deviceConfig} />
+        <ConfigSection
+          title={t('compare.lockSettings')}
+          config={deviceConfig}
+        />
       </StepScreen>
     );
   }

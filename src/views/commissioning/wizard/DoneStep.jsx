@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {spacing} from '../../../assets/theme';
+import {findMasterToCheck} from '../../../domain/commissioningProgress';
 import {
   countSignedOff,
   deriveDeviceStatuses,
@@ -33,6 +34,7 @@ const DoneStep = ({link: {projectData, device}}) => {
     useSelector(selectKnownDevices),
   );
   const nextDevice = findDevice(projectData, useSelector(selectNextDeviceId));
+  const masterToCheck = findMasterToCheck(devices, statuses, device);
   const isStored = useIsProjectStored(project.id);
   const signedOffCount = countSignedOff(statuses);
   const progressText = t('projects.signedOffProgress', {
@@ -45,7 +47,6 @@ const DoneStep = ({link: {projectData, device}}) => {
         icon: 'verified',
         tone: 'ok',
         title: t('wizard.done.title', {name: device.name}),
-        message: t('wizard.done.message'),
       }
     : {
         icon: 'sd-card-alert',
@@ -63,7 +64,6 @@ const DoneStep = ({link: {projectData, device}}) => {
       />
       {nextDevice ? (
         <Button
-          icon="bluetooth"
           label={t('wizard.done.connectNext')}
           onPress={() => navigation.popTo('Scan')}
         />
@@ -74,25 +74,27 @@ const DoneStep = ({link: {projectData, device}}) => {
   );
 
   return (
-    <DeviceScreen title={t('wizard.title')} footer={footer}>
+    <DeviceScreen
+      title={t('wizard.title')}
+      subtitle={project.name}
+      footer={footer}>
       <Card>
         <Hero {...heroProps} />
-      </Card>
-      {device.role === 'master' && (
-        <Notice
-          tone="action"
-          title={t('wizard.done.network.title')}
-          message={t('wizard.done.network.message')}
-        />
-      )}
-      <SectionHeader title={project.name} />
-      <Card>
-        <AppText variant="bodyStrong">{progressText}</AppText>
         <ProgressBar
           label={progressText}
           share={signedOffCount / devices.length}
         />
+        <AppText variant="label" isCentered>
+          {progressText}
+        </AppText>
       </Card>
+      {masterToCheck && (
+        <Notice
+          tone="action"
+          title={t('wizard.done.network.title')}
+          message={t('wizard.done.network.message', {name: masterToCheck.name})}
+        />
+      )}
       {nextDevice && (
         <>
           <SectionHeader

@@ -1,3 +1,5 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -10,12 +12,15 @@ import ErrorNotice from '../../components/ErrorNotice';
 import Hero from '../../components/Hero';
 import FooterHint from '../../configure/FooterHint';
 import LinkCard from '../linking/LinkCard';
+import LinkMenu from '../linking/LinkMenu';
 import {useInitialRequest} from '../useInitialRequest';
 import StepScreen from './StepScreen';
 
 const IdentifyStep = ({link, onChangeLink}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isLinkUp = useSelector(selectIsLinkUp);
   const {hasSucceeded, isPending, error, sendRequest} =
     useInitialRequest(identifyDevice);
@@ -32,6 +37,10 @@ const IdentifyStep = ({link, onChangeLink}) => {
           />
         )
       }
+      secondaryButton={{
+        label: t('wizard.identify.deny'),
+        onPress: () => setIsMenuOpen(true),
+      }}
       primaryButton={{
         label: t('wizard.identify.confirm'),
         isDisabled: !hasSucceeded,
@@ -54,6 +63,21 @@ const IdentifyStep = ({link, onChangeLink}) => {
         />
       </Card>
       <LinkCard link={link} onChangeLink={onChangeLink} />
+      <LinkMenu
+        isOpen={isMenuOpen}
+        title={t('wizard.identify.wrongLock.title')}
+        message={t('wizard.identify.wrongLock.message', {
+          name: link.device.name,
+        })}
+        unlinkItem={{
+          icon: 'bluetooth-searching',
+          label: t('wizard.identify.wrongLock.connectOther'),
+          description: t('wizard.identify.wrongLock.connectOtherDescription'),
+        }}
+        onChangeLink={onChangeLink}
+        onUnlinked={() => navigation.popTo('Scan')}
+        onClose={() => setIsMenuOpen(false)}
+      />
     </StepScreen>
   );
 };

@@ -8,7 +8,7 @@ import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Card from '../../components/Card';
 import ErrorDialog from '../../components/ErrorDialog';
 import SectionHeader from '../../components/SectionHeader';
-import ConfigCard from '../ConfigCard';
+import ConfigSection from '../ConfigSection';
 import FooterHint from '../../configure/FooterHint';
 import FormTextField from '../FormTextField';
 import StepScreen from './StepScreen';
@@ -65,8 +65,7 @@ const SignOffStep = ({form: {control, handleSubmit}, lock}) => {
         detail={`${t('fields.firmwareVersion')} ${deviceInfo.firmwareVersion}`}
       />
       <TestChecklist />
-      <SectionHeader title={t('compare.lockSettings')} />
-      <ConfigCard config={deviceConfig} />
+      <ConfigSection title={t('compare.lockSettings')} config={deviceConfig} />
       {error && <ErrorDialog error={error} onClose={() => setError(null)} />}
     </StepScreen>
   );

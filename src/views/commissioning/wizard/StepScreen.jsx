@@ -16,29 +16,32 @@ import StepIndicator from './StepIndicator';
 /**
  * The frame of the four steps.
  *
- * @param {Object} props.primaryButton Props of the Button beside Back.
+ * @param {Object} props.primaryButton Props of a Button.
+ * @param {Object} [props.secondaryButton] Replaces Back, for the first step.
  * @param {ReactNode} [props.footerNote] Shown above the buttons.
  */
-const StepScreen = ({primaryButton, footerNote, scrollRef, children}) => {
+const StepScreen = ({
+  primaryButton,
+  secondaryButton,
+  footerNote,
+  scrollRef,
+  children,
+}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const stepIndex = WIZARD_STEPS.indexOf(useSelector(selectWizardStep));
   const restartReason = useSelector(selectRestartReason);
 
+  const backButton = {
+    label: t('wizard.back'),
+    isDisabled: primaryButton.isBusy,
+    onPress: () => dispatch(wizardStepOpened(WIZARD_STEPS[stepIndex - 1])),
+  };
   const footer = (
     <>
       {footerNote}
       <ButtonRow>
-        {stepIndex > 0 && (
-          <Button
-            variant="tonal"
-            label={t('wizard.back')}
-            isDisabled={primaryButton.isBusy}
-            onPress={() =>
-              dispatch(wizardStepOpened(WIZARD_STEPS[stepIndex - 1]))
-            }
-          />
-        )}
+        <Button variant="tonal" {...(secondaryButton ?? backButton)} />
         <Button {...primaryButton} />
       </ButtonRow>
     </>
