@@ -55,18 +55,24 @@ export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
   const errors = [];
   let requestId = 0;
 
-  const connected = await advanceUntilSettled(
-    manager.connectToDevice(lock.deviceId, {timeout: 10000}),
+  const {deviceId} = lock;
+  await advanceUntilSettled(
+    manager.connectToDevice(deviceId, {timeout: 10000}),
   );
-  await advanceUntilSettled(connected.discoverAllServicesAndCharacteristics());
-  const device = await advanceUntilSettled(connected.requestMTU(517));
-  const maxWriteLength = getMaxWriteLength(device.mtu);
+  await advanceUntilSettled(
+    manager.discoverAllServicesAndCharacteristicsForDevice(deviceId),
+  );
+  const {mtu} = await advanceUntilSettled(
+    manager.requestMTUForDevice(deviceId, 517),
+  );
+  const maxWriteLength = getMaxWriteLength(mtu);
 
   const parser = createPacketParser({
     onFrame: frame => messages.push(decodeDeviceFrame(frame)),
     onBadFrame: () => messages.push({kind: 'bad'}),
   });
-  const monitor = device.monitorCharacteristicForService(
+  const monitor = manager.monitorCharacteristicForDevice(
+    deviceId,
     SERVICE_UUID,
     RESPONSE_UUID,
     (error, characteristic) =>
@@ -77,14 +83,19 @@ export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
 
   const readAuthentication = async () => {
     const {value} = await advanceUntilSettled(
-      device.readCharacteristicForService(SERVICE_UUID, AUTHENTICATION_UUID),
+      manager.readCharacteristicForDevice(
+        deviceId,
+        SERVICE_UUID,
+        AUTHENTICATION_UUID,
+      ),
     );
     return decodeValue(AUTHENTICATION, toByteArray(value));
   };
 
   const sendPin = async text => {
     await advanceUntilSettled(
-      device.writeCharacteristicWithResponseForService(
+      manager.writeCharacteristicWithResponseForDevice(
+        deviceId,
         SERVICE_UUID,
         AUTHENTICATION_UUID,
         fromByteArray(strToU8(text)),
@@ -94,7 +105,8 @@ export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
   };
 
   const writePacket = bytes =>
-    device.writeCharacteristicWithoutResponseForService(
+    manager.writeCharacteristicWithoutResponseForDevice(
+      deviceId,
       SERVICE_UUID,
       COMMAND_UUID,
       fromByteArray(bytes),
@@ -148,7 +160,6 @@ export const connectRawClient = async (site, lock, {pin = lock.pin} = {}) => {
 
   return {
     manager,
-    device,
     monitor,
     messages,
     errors,

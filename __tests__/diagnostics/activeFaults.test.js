@@ -113,3 +113,13 @@ test('the faults of one lock are gone after connecting to another', async () => 
 
   expect(select(selectFaultCodes)).toEqual([]);
 });
+
+test('a fault can be cleared after the simulator has replaced its log', async () => {
+  const {lock, select} = await connectStore(item => item.setFault('E104'));
+  lock.setEventCount(10);
+
+  lock.setFault('E104', false);
+  await jest.advanceTimersByTimeAsync(200);
+
+  expect(select(selectFaultCodes)).toEqual([]);
+});

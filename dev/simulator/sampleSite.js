@@ -3,13 +3,10 @@ import {createSite} from './site';
 export const MASTER_SERIAL = 'SL240101';
 export const MASTER_PIN = '1234';
 export const FIRST_SLAVE_SERIAL = 'SL240121';
-export const FIRST_SLAVE_PIN = '2121';
 export const SECOND_SLAVE_SERIAL = 'SL240117';
-export const SECOND_SLAVE_PIN = '1717';
 export const STANDALONE_SERIAL = 'SL240150';
 export const STANDALONE_PIN = '246810';
 export const FACTORY_NEW_SERIAL = 'SL240188';
-export const FACTORY_NEW_PIN = '0042';
 
 const BUS_ID = 'line3';
 
@@ -37,7 +34,7 @@ const SAMPLE_LOCKS = [
   },
   {
     serial: FIRST_SLAVE_SERIAL,
-    pin: FIRST_SLAVE_PIN,
+    pin: '2121',
     rssi: -64,
     busId: BUS_ID,
     config: {name: 'Robot cell', role: 'slave', nodeAddress: 1},
@@ -51,7 +48,7 @@ const SAMPLE_LOCKS = [
   },
   {
     serial: SECOND_SLAVE_SERIAL,
-    pin: SECOND_SLAVE_PIN,
+    pin: '1717',
     rssi: -71,
     busId: BUS_ID,
     config: {name: 'Infeed gate', role: 'slave', nodeAddress: 2},
@@ -79,7 +76,7 @@ const SAMPLE_LOCKS = [
   },
   {
     serial: FACTORY_NEW_SERIAL,
-    pin: FACTORY_NEW_PIN,
+    pin: '0042',
     rssi: -83,
     busId: BUS_ID,
     firmwareVersion: '2.1.0',

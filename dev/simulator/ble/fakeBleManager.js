@@ -2,7 +2,6 @@ import {SERVICE_UUID} from '../../../src/protocol/constants';
 import {BLE_ERROR_CODE, createBleError, findAdapterError} from './bleError';
 import {createCallRunner} from './callRunner';
 import {createCharacteristicMethods} from './characteristicMethods';
-import {createFakeDevice} from './fakeDevice';
 import {DEFAULT_MTU, createGattConnection} from './gattConnection';
 import {startScan} from './scanner';
 
@@ -39,12 +38,18 @@ export const createFakeBleManager = ({phone, locks, subscribe}) => {
       emitLater(() => entries.has(entry) && callListener(entry)),
     );
 
-  const createDevice = (id, fields) =>
-    createFakeDevice(manager, {
-      id,
-      mtu: connections.get(id)?.getMtu() ?? DEFAULT_MTU,
-      ...fields,
-    });
+  /** The fields of ble-plx's Device. The app uses none of its methods. */
+  const createDevice = (id, fields) => ({
+    id,
+    name: null,
+    localName: null,
+    rssi: null,
+    mtu: connections.get(id)?.getMtu() ?? DEFAULT_MTU,
+    manufacturerData: null,
+    serviceUUIDs: null,
+    isConnectable: null,
+    ...fields,
+  });
 
   const getConnection = deviceId => {
     const connection = connections.get(deviceId);
@@ -106,7 +111,7 @@ export const createFakeBleManager = ({phone, locks, subscribe}) => {
       stopScan = startScan({
         locks,
         serviceUuids,
-        onRecord: record => listener(null, createFakeDevice(manager, record)),
+        onRecord: record => listener(null, createDevice(record.id, record)),
       });
     });
 

@@ -35,8 +35,7 @@ const createEvent = ({code, ...overrides}) => ({
   ...overrides,
 });
 
-export const isEventActive = event =>
-  event.severity !== 'info' && !event.cleared;
+const isEventActive = event => event.severity !== 'info' && !event.cleared;
 
 /** Past events, oldest first, none of them active. */
 export const createEventHistory = (eventCount, seqStep = 1) => {
@@ -107,6 +106,8 @@ export const createEventLog = (state, onEventChanged) => {
 
   const setEventCount = (eventCount, seqStep = 1) => {
     const historyCount = Math.max(0, eventCount - activeEvents.length);
+    // Active events get a new `seq`, which a connected phone has to learn.
+    activeEvents.forEach(event => onEventChanged({...event, cleared: true}));
     replaceEvents([
       ...createEventHistory(historyCount, seqStep),
       ...activeEvents.map((event, index) => ({
@@ -114,6 +115,7 @@ export const createEventLog = (state, onEventChanged) => {
         seq: 1 + (historyCount + index) * seqStep,
       })),
     ]);
+    activeEvents.forEach(onEventChanged);
   };
 
   const readPage = ({beforeSeq, maxCount, activeOnly}) => {
