@@ -95,6 +95,18 @@ describe('History', () => {
     );
   });
 
+  test('a filter finds a match that is older than the loaded page', async () => {
+    await openDiagnostics('History', lock => {
+      for (let index = 0; index < 110; index += 1) {
+        lock.addEvent({code: 'I301'});
+      }
+    });
+
+    await press('Errors', 'radio');
+
+    expect(await waitForText('Gate did not lock')).toBeVisible();
+  });
+
   test('a row opens the suggested action of its event', async () => {
     await openDiagnostics('History', lock => lock.addEvent({code: 'I303'}));
 

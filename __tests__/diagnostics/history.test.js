@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
 import {STATUS} from '../../src/protocol/constants';
 import {
+  historyFilterChanged,
   readCancelled,
   selectHistory,
   selectHistoryExport,
@@ -10,7 +11,6 @@ import {
   selectUsage,
 } from '../../src/redux/diagnostics/diagnosticsSlice';
 import {
-  changeHistoryFilter,
   exportHistory,
   loadOlderEvents,
   loadUsage,
@@ -46,24 +46,24 @@ describe('paging', () => {
   });
 
   test('a filter reads on until a page has a match', async () => {
-    const {runThunk, select} = await connectStore(lock =>
+    const {store, runThunk, select} = await connectStore(lock =>
       addInfoEvents(lock, 110),
     );
-    await runThunk(loadOlderEvents());
+    store.dispatch(historyFilterChanged('error'));
 
-    await runThunk(changeHistoryFilter('error'));
+    await runThunk(loadOlderEvents());
 
     expect(select(selectEvents)).toHaveLength(150);
   });
 
   test('a filter without a match reads to the end of the log', async () => {
-    const {runThunk, select} = await connectStore(lock => {
+    const {store, runThunk, select} = await connectStore(lock => {
       lock.setEventCount(0);
       addInfoEvents(lock, 110);
     });
-    await runThunk(loadOlderEvents());
+    store.dispatch(historyFilterChanged('warning'));
 
-    await runThunk(changeHistoryFilter('warning'));
+    await runThunk(loadOlderEvents());
 
     expect(select(selectIsHistoryComplete)).toBe(true);
   });
@@ -163,8 +163,9 @@ describe('paging', () => {
 
 describe('export', () => {
   test('the file has the whole log, whatever is loaded or filtered', async () => {
-    const {adapters, runThunk} = await connectStore();
-    await runThunk(changeHistoryFilter('error'));
+    const {adapters, store, runThunk} = await connectStore();
+    store.dispatch(historyFilterChanged('error'));
+    await runThunk(loadOlderEvents());
 
     await runThunk(exportHistory());
 
@@ -206,6 +207,16 @@ describe('export', () => {
 
     expect(adapters.share.sharedFiles).toEqual([]);
     expect(select(selectHistoryExport).error).toBeNull();
+  });
+
+  test('the screen stays awake only while the log is read', async () => {
+    const {adapters, store} = await connectStore();
+
+    store.dispatch(exportHistory());
+    const wasAwake = adapters.keepAwake.isActive;
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect([wasAwake, adapters.keepAwake.isActive]).toEqual([true, false]);
   });
 
   test('a failed share sheet is reported', async () => {

@@ -183,6 +183,14 @@ test('the Electrical Path says why the output is off', async () => {
   ).toBeVisible();
 });
 
+test('the Electrical Path marks a supply that conducts but is low', async () => {
+  await renderConnectedApp({prepareLock: lock => lock.setVoltage(17.5)});
+
+  await press('Electrical path');
+
+  expect(screen.getByText('17.5 V · Low')).toBeVisible();
+});
+
 test('the Electrical Path turns neutral when data is stale', async () => {
   const {lock} = await renderConnectedApp();
   await press('Electrical path');

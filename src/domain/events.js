@@ -39,7 +39,7 @@ export const getFaultState = ({severity, cleared}) => {
   return cleared ? 'cleared' : 'active';
 };
 
-export const isActiveFault = event => getFaultState(event) === 'active';
+const isActiveFault = event => getFaultState(event) === 'active';
 
 /** Newest first. An entry of `updates` replaces the event with its `seq`. */
 export const mergeEvents = (events, updates) => {

@@ -67,6 +67,12 @@ export const scenes = {
     await app.press(/^Error E104, Gate did not lock, Active/);
     await capture('event');
     await app.press('Close');
+    await callLock('setBehavior', {isTelemetryPaused: true});
+    await app.waitForText('Not up to date');
+    await capture('history-outdated');
+    await callLock('setBehavior', {isTelemetryPaused: false});
+    await app.waitForText('Active (2)');
+    await app.advanceTime(2000);
     await callLock('setBehavior', {
       forcedStatuses: {readEvents: REFUSED_STATUS},
     });
@@ -75,8 +81,9 @@ export const scenes = {
     await callLock('setBehavior', {forcedStatuses: {}});
     await app.press('Try again');
     await app.press('Errors', 'radio');
-    await scrollHistoryTo(app, /^End of history/);
     await capture('history-errors');
+    await scrollHistoryTo(app, /^End of history/);
+    await capture('history-end');
     await callLock('setBehavior', {
       requestDelaysMs: {readEvents: SLOW_READ_MS},
     });

@@ -37,8 +37,8 @@ export const scenes = {
     await callLock('setConfig', {name: 'Palletiser 2 maintenance door NW'});
     await callLock('setVoltage', 28.83);
     await app.connect(MASTER_SERIAL);
-    await app.getByRole('button', 'Network').scrollIntoViewIfNeeded();
     await app.advanceTime(5000);
+    await app.getByRole('button', 'Network').scrollIntoViewIfNeeded();
     await capture('master-high-voltage');
     await app.press('Device menu');
     await capture('menu');
@@ -62,6 +62,7 @@ export const scenes = {
     await app.advanceTime(1000);
     await capture('path-gate-open');
     await callLock('setFault', 'E104');
+    await callLock('setVoltage', 17.5);
     await app.advanceTime(1000);
     await capture('path-fault');
     await callLock('setBehavior', {isTelemetryPaused: true});

@@ -18,7 +18,6 @@ import {
   countersRead,
   exportFinished,
   exportProgressed,
-  historyFilterChanged,
   historyPageRead,
   newestPageRead,
   readFailed,
@@ -81,19 +80,6 @@ export const loadOlderEvents =
     }
   };
 
-/** Reads older events only if no loaded one passes the filter. */
-export const loadFirstMatch = () => async (dispatch, getState) => {
-  const {events} = selectHistory(getState());
-  if (filterEvents(events, selectHistoryFilter(getState())).length === 0) {
-    await dispatch(loadOlderEvents());
-  }
-};
-
-export const changeHistoryFilter = filter => dispatch => {
-  dispatch(historyFilterChanged(filter));
-  return dispatch(loadFirstMatch());
-};
-
 /** Adds missed events to a loaded history, and keeps its older pages. */
 export const refreshHistory =
   () =>
@@ -139,7 +125,7 @@ const createHistoryFile = (events, state) => {
 /** Reads the whole log, whatever is loaded or filtered, and shares it as CSV. */
 export const exportHistory =
   () =>
-  async (dispatch, getState, {session, share}) => {
+  async (dispatch, getState, {keepAwake, session, share}) => {
     if (selectHistoryExport(getState()).readId !== null) {
       return;
     }
@@ -152,9 +138,11 @@ export const exportHistory =
           dispatch(exportProgressed(eventCount));
         };
         reportProgress(0);
+        // A long log takes minutes, and a sleeping phone suspends the read.
+        keepAwake.activate();
         const events = await readAllEvents(session, {
           onProgress: reportProgress,
-        });
+        }).finally(keepAwake.deactivate);
         const isShared = await share.shareTextFile(
           createHistoryFile(events, getState()),
         );

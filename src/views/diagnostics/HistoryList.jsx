@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
@@ -13,8 +13,8 @@ import HistoryFooter from './HistoryFooter';
 import HistoryHeader from './HistoryHeader';
 import HistoryRow from './HistoryRow';
 
-// A new event comes into view at the top, and moves nothing further down.
-const SCROLL_ANCHORING = {autoscrollToTopThreshold: sizes.listRow};
+const TOP_THRESHOLD = sizes.listRow;
+const SCROLL_ANCHORING = {autoscrollToTopThreshold: TOP_THRESHOLD};
 
 const getRowKey = row => String(row.event.seq);
 const getRowType = row => (row.isFirstOfDay ? 'withHeader' : 'plain');
@@ -26,6 +26,21 @@ const HistoryList = ({events}) => {
   const [openSeq, setOpenSeq] = useState(null);
   const rows = useMemo(() => markDayBoundaries(events), [events]);
   const openEvent = events.find(event => event.seq === openSeq);
+  const listRef = useRef(null);
+  const isAtTopRef = useRef(true);
+  const newestSeq = events[0].seq;
+
+  // The list keeps its rows in position when an event is inserted above them.
+  // At the top that would hide the new event.
+  useEffect(() => {
+    if (isAtTopRef.current) {
+      listRef.current.scrollToTop({animated: true});
+    }
+  }, [newestSeq]);
+
+  const handleScroll = ({nativeEvent}) => {
+    isAtTopRef.current = nativeEvent.contentOffset.y <= TOP_THRESHOLD;
+  };
 
   const renderRow = useCallback(
     ({item}) => <HistoryRow {...item} onOpen={setOpenSeq} />,
@@ -38,12 +53,14 @@ const HistoryList = ({events}) => {
   return (
     <>
       <FlashList
+        ref={listRef}
         aria-label={t('diagnostics.history.listLabel')}
         data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={getRowType}
         maintainVisibleContentPosition={SCROLL_ANCHORING}
+        onScroll={handleScroll}
         onEndReached={handleEndReached}
         onEndReachedThreshold={1}
         ListHeaderComponent={HistoryHeader}

@@ -4,16 +4,13 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {filterEvents} from '../../domain/events';
 import {
+  historyFilterChanged,
   readCancelled,
   selectHistory,
   selectHistoryFilter,
   selectIsHistoryComplete,
 } from '../../redux/diagnostics/diagnosticsSlice';
-import {
-  changeHistoryFilter,
-  loadFirstMatch,
-  loadOlderEvents,
-} from '../../redux/diagnostics/diagnosticsThunks';
+import {loadOlderEvents} from '../../redux/diagnostics/diagnosticsThunks';
 import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
@@ -25,7 +22,7 @@ import UnreadState from './UnreadState';
 const HistoryTab = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {events, error} = useSelector(selectHistory);
+  const {events, readId, error} = useSelector(selectHistory);
   const isComplete = useSelector(selectIsHistoryComplete);
   const filter = useSelector(selectHistoryFilter);
   const canReadDevice = useSelector(selectCanReadDevice);
@@ -34,16 +31,24 @@ const HistoryTab = () => {
     [events, filter],
   );
 
-  useEffect(() => {
-    if (canReadDevice) {
-      dispatch(loadFirstMatch());
-      return () => {
-        dispatch(readCancelled('history'));
-      };
-    }
-  }, [canReadDevice, dispatch]);
+  const canReadPage = canReadDevice && !isComplete && !readId && !error;
+  const needsPage = canReadPage && matchingEvents.length === 0;
 
-  const handleFilterChange = value => dispatch(changeHistoryFilter(value));
+  useEffect(() => {
+    if (needsPage) {
+      dispatch(loadOlderEvents());
+    }
+  }, [needsPage, dispatch]);
+
+  // Neither a read nor its error outlasts the tab or the link.
+  useEffect(
+    () => () => {
+      dispatch(readCancelled('history'));
+    },
+    [canReadDevice, dispatch],
+  );
+
+  const handleFilterChange = value => dispatch(historyFilterChanged(value));
 
   const renderEmptyList = () =>
     isComplete && canReadDevice ? (

@@ -57,7 +57,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   target: {
-    flexGrow: 1,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,

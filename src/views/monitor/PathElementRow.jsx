@@ -4,8 +4,12 @@ import {useSelector} from 'react-redux';
 
 import {spacing} from '../../assets/theme';
 import {getInputInterruption, getPathState} from '../../domain/electricalPath';
+import {getVoltageLevel} from '../../domain/voltageReading';
 import {selectLiveTelemetry} from '../../redux/connection/telemetrySlice';
-import {selectRoundedVoltage} from '../../redux/diagnostics/monitorSelectors';
+import {
+  selectRoundedVoltage,
+  selectVoltageLimits,
+} from '../../redux/diagnostics/monitorSelectors';
 import AppText from '../components/AppText';
 import Chip from '../components/Chip';
 import IconCircle from '../components/IconCircle';
@@ -74,14 +78,27 @@ const PathElementRow = ({element, isLast}) => {
   const voltageV = useSelector(state =>
     element === 'supply' ? selectRoundedVoltage(state) : null,
   );
+  const limits = useSelector(selectVoltageLimits);
   const elementIcon = useSelector(state =>
     getElementIcon(selectLiveTelemetry(state), element),
   );
 
+  const voltageLevel = voltageV !== null && getVoltageLevel(voltageV, limits);
+  const hasVoltageWarning = voltageLevel === 'low' || voltageLevel === 'high';
+
+  const formatDetail = () => {
+    if (voltageV === null) {
+      return detailKey && t(detailKey);
+    }
+    const voltage = formatVoltage(voltageV, 3);
+    return hasVoltageWarning
+      ? `${voltage} · ${t(`monitor.voltageLevel.${voltageLevel}`)}`
+      : voltage;
+  };
+
   const name = t(`monitor.path.elements.${element}`);
   const stateLabel = t(`monitor.path.states.${pathState}`);
-  const detail =
-    voltageV === null ? detailKey && t(detailKey) : formatVoltage(voltageV, 3);
+  const detail = formatDetail();
   const {icon, tone} = PATH_STATE_APPEARANCE[pathState];
 
   return (
@@ -100,7 +117,10 @@ const PathElementRow = ({element, isLast}) => {
           </AppText>
           <Chip label={stateLabel} icon={icon} tone={tone} />
         </View>
-        <AppText variant="secondary" tone="neutral" isTabular>
+        <AppText
+          variant="secondary"
+          tone={hasVoltageWarning ? 'warning' : 'neutral'}
+          isTabular>
           {detail ?? '–'}
         </AppText>
       </View>

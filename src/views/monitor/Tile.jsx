@@ -41,7 +41,7 @@ const Tile = ({label, shortLabel = label, reading}) => {
       isFlush
       accessible
       aria-label={`${label}: ${value}${badge ? `, ${badge.label}` : ''}`}
-      style={styles.tile}>
+      style={[styles.tile, isInline && styles.inlineTile]}>
       <View style={styles.row}>
         <IconCircle icon={icon} tone={tone} size={isInline ? 40 : 26} />
         <View style={styles.texts}>
@@ -66,13 +66,13 @@ const Tile = ({label, shortLabel = label, reading}) => {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 70,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  inlineTile: {justifyContent: 'center'},
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   texts: {flex: 1},
   valueRow: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Platform, StyleSheet} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
 import {useSelector} from 'react-redux';
 
@@ -78,7 +78,6 @@ const VoltageChart = ({width}) => {
         voltage: formatExtreme(voltageV),
         limit: formatVoltage(limitV, 3),
       })}
-      style={styles.excursion}
     />
   );
 
@@ -124,15 +123,20 @@ const VoltageChart = ({width}) => {
         formatXLabel={formatXLabel}
         formatYLabel={formatYLabel}
       />
-      {hasSurge && renderExcursion('high', extremes.highestV, overVoltageV)}
-      {hasDip && renderExcursion('low', extremes.lowestV, underVoltageV)}
+      {(hasSurge || hasDip) && (
+        <View style={styles.excursions}>
+          {hasSurge && renderExcursion('high', extremes.highestV, overVoltageV)}
+          {hasDip && renderExcursion('low', extremes.lowestV, underVoltageV)}
+        </View>
+      )}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  excursion: {
-    alignSelf: 'flex-start',
+  excursions: {
+    alignItems: 'flex-start',
+    gap: spacing.xs,
     marginHorizontal: spacing.md,
     marginTop: -spacing.sm,
     marginBottom: spacing.md,

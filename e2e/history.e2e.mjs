@@ -8,6 +8,7 @@ import {
 import {testApp} from './previewFixture.mjs';
 
 const SERIAL = 'SL240101';
+const SCROLL_DURATION_MS = 2000;
 const DEVICE_TEXT = '=HYPERLINK("x"), then\na second line';
 
 testApp(
@@ -33,3 +34,18 @@ testApp(
     assert.equal(rows[0]['Device text'], `'${DEVICE_TEXT}`);
   },
 );
+
+testApp('a new event comes into view at the top of the history', async app => {
+  await app.connect(SERIAL);
+  await app.press('Diagnostics');
+  await app.press('History', 'tab');
+  await app.getByLabel('Event history').waitFor();
+  await app.page.waitForTimeout(SCROLL_DURATION_MS);
+
+  await createLockCaller(app, SERIAL)('addEvent', {code: 'I303'});
+  await app.page.waitForTimeout(SCROLL_DURATION_MS);
+
+  const listBox = await app.getByLabel('Event history').boundingBox();
+  const rowBox = await app.getByRole('button', /^Info I303/).boundingBox();
+  assert.ok(rowBox.y >= listBox.y, `rowY=${rowBox.y} listY=${listBox.y}`);
+});
