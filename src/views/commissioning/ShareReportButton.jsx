@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {shareHandoverReport} from '../../redux/commissioning/reportThunks';
 import Button from '../components/Button';
 import ErrorDialog from '../components/ErrorDialog';
-import {useThunkError} from '../projects/useThunkError';
+import {useThunkError} from '../hooks/useThunkError';
 
 const ShareReportButton = ({projectId}) => {
   const {t} = useTranslation();

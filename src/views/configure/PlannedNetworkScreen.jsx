@@ -14,15 +14,15 @@ import Button from '../components/Button';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
 import ErrorDialog from '../components/ErrorDialog';
+import FooterHint from '../components/FooterHint';
 import Hero from '../components/Hero';
 import LeaveGuard from '../components/LeaveGuard';
 import Screen from '../components/Screen';
-import FooterHint from './FooterHint';
+import {useScrollTargets} from '../hooks/useScrollTargets';
 import NetworkPicker from './network/NetworkPicker';
 import PlannedNetwork from './network/PlannedNetwork';
 import StandaloneDevices from './network/StandaloneDevices';
 import {useCloseScreen} from './useCloseScreen';
-import {useScrollTargets} from './useScrollTargets';
 
 // A project can hold 30 full networks: too long to scroll and slow to render.
 const MAX_STACKED_NETWORK_COUNT = 3;

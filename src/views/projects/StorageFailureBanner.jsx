@@ -9,7 +9,7 @@ import {retryFailedWrites} from '../../redux/projects/storageThunks';
 import Banner from '../components/Banner';
 import ErrorDialog from '../components/ErrorDialog';
 import MenuDialog from '../components/MenuDialog';
-import {useThunkError} from './useThunkError';
+import {useThunkError} from '../hooks/useThunkError';
 
 /** Stays while anything is held in memory only. */
 const StorageFailureBanner = () => {

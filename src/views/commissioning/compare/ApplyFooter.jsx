@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {planSync} from '../../../domain/configSync';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Button from '../../components/Button';
-import FooterHint from '../../configure/FooterHint';
+import FooterHint from '../../components/FooterHint';
 import SyncHint from '../sync/SyncHint';
 
 const ApplyFooter = ({sync, fields, choices}) => {

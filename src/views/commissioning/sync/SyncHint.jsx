@@ -3,7 +3,7 @@ import {useSelector} from 'react-redux';
 
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import FieldError from '../../components/FieldError';
-import FooterHint from '../../configure/FooterHint';
+import FooterHint from '../../components/FooterHint';
 import StopMachineHint from '../../configure/write/StopMachineHint';
 
 /**

@@ -10,7 +10,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import ErrorNotice from '../../components/ErrorNotice';
 import Hero from '../../components/Hero';
-import FooterHint from '../../configure/FooterHint';
+import FooterHint from '../../components/FooterHint';
 import LinkCard from '../linking/LinkCard';
 import LinkMenu from '../linking/LinkMenu';
 import {useInitialRequest} from '../useInitialRequest';

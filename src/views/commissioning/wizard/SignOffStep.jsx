@@ -9,7 +9,7 @@ import Card from '../../components/Card';
 import ErrorDialog from '../../components/ErrorDialog';
 import SectionHeader from '../../components/SectionHeader';
 import ConfigSection from '../ConfigSection';
-import FooterHint from '../../configure/FooterHint';
+import FooterHint from '../../components/FooterHint';
 import FormTextField from '../FormTextField';
 import StepScreen from './StepScreen';
 import TestChecklist from './TestChecklist';

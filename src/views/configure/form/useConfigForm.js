@@ -4,7 +4,7 @@ import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 
 import {getValidationParams} from '../../../domain/limits';
-import {useScrollTargets} from '../useScrollTargets';
+import {useScrollTargets} from '../../hooks/useScrollTargets';
 
 const FIELDS_IN_SCREEN_ORDER = [
   'name',

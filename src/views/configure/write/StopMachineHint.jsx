@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {selectLiveTelemetry} from '../../../redux/connection/telemetrySlice';
-import FooterHint from '../FooterHint';
+import FooterHint from '../../components/FooterHint';
 
 const selectIsOutputOn = state =>
   selectLiveTelemetry(state)?.safetyOutput === true;

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import {selectIsWriting} from '../../../redux/deviceWrite/deviceWriteSlice';
 import Button from '../../components/Button';
-import FooterHint from '../FooterHint';
+import FooterHint from '../../components/FooterHint';
 import StopMachineHint from './StopMachineHint';
 
 /**

@@ -13,11 +13,11 @@ import {
 } from '../../../redux/projects/draftSlice';
 import {editDraft} from '../../../redux/projects/draftThunks';
 import AppText from '../../components/AppText';
+import CardSegment from '../../components/CardSegment';
 import IconButton from '../../components/IconButton';
 import Input from '../../components/Input';
 import SectionHeader from '../../components/SectionHeader';
 import AddDeviceRow from './AddDeviceRow';
-import CardSegment from './CardSegment';
 import DeviceMenuDialogs from './DeviceMenuDialogs';
 import DeviceRow from './DeviceRow';
 import ReorderButtons from './ReorderButtons';

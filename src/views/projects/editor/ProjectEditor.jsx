@@ -16,7 +16,7 @@ import {selectProject} from '../../../redux/projects/projectsSlice';
 import ErrorDialog from '../../components/ErrorDialog';
 import LeaveGuard from '../../components/LeaveGuard';
 import Screen from '../../components/Screen';
-import {useThunkError} from '../useThunkError';
+import {useThunkError} from '../../hooks/useThunkError';
 import DeviceList from './DeviceList';
 import ProjectDetailsCard from './ProjectDetailsCard';
 import ProjectEditorFooter from './ProjectEditorFooter';

@@ -14,7 +14,7 @@ import {loadStoredData} from '../../../redux/projects/storageThunks';
 import ErrorDialog from '../../components/ErrorDialog';
 import Notice from '../../components/Notice';
 import TextButton from '../../components/TextButton';
-import {useThunkError} from '../useThunkError';
+import {useThunkError} from '../../hooks/useThunkError';
 import ProjectCard from './ProjectCard';
 import ProjectMenuDialogs from './ProjectMenuDialogs';
 import UnreadableProjectCard from './UnreadableProjectCard';

@@ -1,8 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {radii, spacing} from '../../../assets/theme';
-import Card from '../../components/Card';
-import Divider from '../../components/Divider';
+import {radii, spacing} from '../../assets/theme';
+import Card from './Card';
+import Divider from './Divider';
 
 /** One row of a virtualized list whose rows together look like one ListCard. */
 const CardSegment = ({isFirst, isLast, children}) => (
