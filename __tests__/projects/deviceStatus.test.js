@@ -29,6 +29,7 @@ test.each([
   [{}, 'notTested'],
   [{serial: null}, 'notLinked'],
   [{syncState: 'unsynced'}, 'unsynced'],
+  [{testFailedAt: '2027-01-11T09:41:00Z'}, 'retestNeeded'],
 ])('without a record, a device with %j is %s', (changes, status) => {
   const projectData = updateDevice(buildNetworkProject(), 'A', changes);
 
@@ -40,6 +41,9 @@ test.each([
   [{serial: null}, 'notLinked'],
   [{serial: 'SL000002'}, 'retestNeeded'],
   [{testFailedAt: '2027-01-11T09:41:00Z'}, 'retestNeeded'],
+  [{firmwareChangedAt: '2027-01-11T09:41:00Z'}, 'retestNeeded'],
+  [{model: 'SL-400'}, 'retestNeeded'],
+  [{model: 'sl-600'}, 'signedOff'],
   [{releaseDelayMs: 500, syncState: 'unsynced'}, 'retestNeeded'],
   [{syncState: 'unsynced'}, 'unsynced'],
 ])('after sign-off, a device with %j is %s', (changes, status) => {

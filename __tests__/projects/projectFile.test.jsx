@@ -83,9 +83,13 @@ test.each([
 
 test('a file without the optional fields gets their defaults', () => {
   const text = editFixture(({devices: [device], commissioning: [record]}) => {
-    ['model', 'syncState', 'testFailedAt', 'voltageRange'].forEach(
-      key => delete device[key],
-    );
+    [
+      'model',
+      'syncState',
+      'testFailedAt',
+      'firmwareChangedAt',
+      'voltageRange',
+    ].forEach(key => delete device[key]);
     [
       'deviceConfigId',
       'masterId',

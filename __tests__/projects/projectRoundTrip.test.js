@@ -44,6 +44,7 @@ const deviceArbitrary = fc.record({
     model: fc.option(createText(20)),
     voltageRange: fc.option(fc.constant({minVoltageV: 10, maxVoltageV: 36})),
     syncState: fc.constantFrom('unknown', 'synced', 'unsynced'),
+    firmwareChangedAt: fc.constantFrom(null, '2027-01-10T08:00:00.000Z'),
     testFailedAt: fc.constantFrom(null, '2027-01-11T09:41:00.000Z'),
   }),
   isSlave: fc.boolean(),

@@ -1,4 +1,5 @@
 import {CONFIG_FIELDS, findDifferingFields} from './deviceConfig';
+import {hasModelMismatch} from './linking';
 
 /**
  * `incompleteNetwork` is a master without slaves, which cannot be signed off.
@@ -40,8 +41,9 @@ const hasTestedSettings = ({configSnapshot}, device) =>
 
 const isRecordCurrent = (record, device, knownDevice) =>
   Object.values(record.testResults).every(Boolean) &&
-  device.testFailedAt === null &&
+  device.firmwareChangedAt === null &&
   record.serial === device.serial &&
+  (record.model === null || !hasModelMismatch(device, record)) &&
   (record.masterId === null || record.masterId === device.masterId) &&
   hasTestedSettings(record, device) &&
   !hasFirmwareChanged(record, knownDevice);
@@ -65,8 +67,8 @@ export const deriveDeviceStatuses = (projectData, knownDevices) => {
     }
     const record = latestRecords.get(device.id);
     if (
-      record &&
-      !isRecordCurrent(record, device, knownDevices[device.serial])
+      device.testFailedAt !== null ||
+      (record && !isRecordCurrent(record, device, knownDevices[device.serial]))
     ) {
       return 'retestNeeded';
     }

@@ -60,5 +60,6 @@ export const copyProjectPlan = ({project, devices}, name) =>
       serial: null,
       syncState: 'unknown',
       testFailedAt: null,
+      firmwareChangedAt: null,
     })),
   });

@@ -63,6 +63,7 @@ export const addDevice = (projectData, fields) =>
       voltageRange: null,
       syncState: 'unknown',
       testFailedAt: null,
+      firmwareChangedAt: null,
       ...fields,
     }),
   ]);

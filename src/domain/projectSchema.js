@@ -44,6 +44,8 @@ export const SCHEMA_VERSION = 1;
  * @property {'unknown'|'synced'|'unsynced'} syncState
  * @property {string|null} testFailedAt ISO 8601. Set from a failed functional
  *   test until the next sign-off, because records hold only passed tests.
+ * @property {string|null} firmwareChangedAt ISO 8601. Set from seeing the lock
+ *   with other firmware than at its sign-off until the next sign-off.
  */
 
 /**
@@ -125,6 +127,7 @@ const plannedDeviceSchema = createObjectSchema({
     .enum(['unknown', 'synced', 'unsynced'], 'validation.syncStateUnknown')
     .default('unknown'),
   testFailedAt: allowAbsent(timestampSchema),
+  firmwareChangedAt: allowAbsent(timestampSchema),
 }).superRefine((device, context) =>
   checkConfigRules(device, getPlannedVoltageRange(device), context),
 );
