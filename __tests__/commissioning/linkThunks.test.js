@@ -77,6 +77,18 @@ describe('linking', () => {
     expect(getDevice('B').serial).toBe(STANDALONE_SERIAL);
   });
 
+  test('a failed test follows the lock to another device', async () => {
+    const testFailedAt = '2027-01-08T12:00:00.000Z';
+    const {linkTo, getDevice} = await startWithDevices(
+      {name: 'A', serial: STANDALONE_SERIAL, testFailedAt},
+      {name: 'B'},
+    );
+
+    await linkTo('B');
+
+    expect(getDevice('B').testFailedAt).toBe(testFailedAt);
+  });
+
   test('unlinking keeps a model that the planner entered', async () => {
     const {linkTo, runThunk, getDevice} = await startWithDevices({
       name: 'A',

@@ -1,11 +1,17 @@
+import {signOffDevice} from '../../dev/sampleProjects';
 import {
   FIRST_SLAVE_SERIAL,
   MASTER_SERIAL,
   SECOND_SLAVE_SERIAL,
 } from '../../dev/simulator/sampleSite';
+import {deriveDeviceStatuses} from '../../src/domain/deviceStatus';
 import {findDevice} from '../../src/domain/projectEdits';
 import {STATUS} from '../../src/protocol/constants';
 import {readLockConfig} from '../../src/redux/commissioning/syncThunks';
+import {
+  openTestStep,
+  signOffDevice as signOffConnectedLock,
+} from '../../src/redux/commissioning/wizardThunks';
 import {readNodes} from '../../src/redux/deviceWrite/deviceReadThunks';
 import {
   writeDeviceConfig,
@@ -16,9 +22,11 @@ import {advance} from '../connection/sessionSupport';
 import {startStore} from '../projects/projectTestData';
 import {
   buildLinkedProject,
+  operateGate,
   SAMPLE_WAIT_MS,
   startConnectedStore,
 } from './commissioningSupport';
+import {SIGN_OFF_FIELDS} from './wizardSupport';
 
 describe('syncState', () => {
   test('connecting updates it in every project that holds the lock', async () => {
@@ -115,5 +123,66 @@ describe('a node table write', () => {
 
   test('a slave that the table leaves out becomes unsynced', async () => {
     expect(await getSyncStateAfterWrite([SECOND_NODE])).toBe('unsynced');
+  });
+});
+
+describe('the firmware of a signed-off lock', () => {
+  const startSignedOff = async recordChanges => {
+    const plan = buildLinkedProject();
+    const [record] = signOffDevice(
+      plan,
+      findDevice(plan, 'Robot cell'),
+    ).commissioning;
+    const context = await startConnectedStore([
+      {...plan, commissioning: [{...record, ...recordChanges}]},
+    ]);
+    const {lock, connect, getProject} = context;
+    return {
+      ...context,
+      updateFirmware: () => {
+        lock.update({
+          slots: {A: {...lock.getRunningImage(), version: '2.4.0'}},
+        });
+        return connect();
+      },
+      getStatusOnOtherPhone: () =>
+        deriveDeviceStatuses(getProject(), {})['Robot cell'],
+    };
+  };
+
+  test('the tested version keeps the sign-off', async () => {
+    const {getStatusOnOtherPhone} = await startSignedOff();
+
+    expect(getStatusOnOtherPhone()).toBe('signedOff');
+  });
+
+  test('an update needs a retest on a phone that never saw the lock', async () => {
+    const {updateFirmware, getStatusOnOtherPhone} = await startSignedOff();
+
+    await updateFirmware();
+
+    expect(getStatusOnOtherPhone()).toBe('retestNeeded');
+  });
+
+  test('an update needs a retest although the record has no version', async () => {
+    const {updateFirmware, getStatusOnOtherPhone} = await startSignedOff({
+      firmwareVersion: null,
+    });
+
+    await updateFirmware();
+
+    expect(getStatusOnOtherPhone()).toBe('retestNeeded');
+  });
+
+  test('a new sign-off covers the update', async () => {
+    const {store, lock, runThunk, updateFirmware, getStatusOnOtherPhone} =
+      await startSignedOff();
+    await updateFirmware();
+    store.dispatch(openTestStep());
+    await operateGate(lock);
+
+    await runThunk(signOffConnectedLock(SIGN_OFF_FIELDS));
+
+    expect(getStatusOnOtherPhone()).toBe('signedOff');
   });
 });

@@ -1,4 +1,5 @@
-import {callLock, operateGate} from '../../browser/commissioningDriver.mjs';
+import {operateGate} from '../../browser/commissioningDriver.mjs';
+import {createLockCaller} from '../../browser/lockControls.mjs';
 
 const MASTER_SERIAL = 'SL240101';
 const SLAVE_SERIAL = 'SL240117';
@@ -57,8 +58,9 @@ export const scenes = {
     await capture('incomplete-network');
   },
   linkingSlave: async (app, capture) => {
-    await callLock(app, FACTORY_NEW_SERIAL, 'setModel', 'SL-400');
-    await callLock(app, FACTORY_NEW_SERIAL, 'setConfig', {
+    const callLock = createLockCaller(app, FACTORY_NEW_SERIAL);
+    await callLock('setModel', 'SL-400');
+    await callLock('setConfig', {
       role: 'slave',
       nodeAddress: 1,
     });
@@ -71,7 +73,8 @@ export const scenes = {
     await capture('link-master');
   },
   linkedTwice: async (app, capture) => {
-    await callLock(app, SLAVE_SERIAL, 'setModel', 'SL-400');
+    const callLock = createLockCaller(app, SLAVE_SERIAL);
+    await callLock('setModel', 'SL-400');
     await importSample(app, 'Line 3.json');
     await openWithSample(app, SLAVE_SERIAL, 'Compare & sync');
     await capture('project-choice');
@@ -79,7 +82,8 @@ export const scenes = {
     await capture('model-mismatch');
   },
   compare: async (app, capture) => {
-    await callLock(app, SLAVE_SERIAL, 'setConfig', {
+    const callLock = createLockCaller(app, SLAVE_SERIAL);
+    await callLock('setConfig', {
       lockMode: 'failSafe',
       releaseDelayMs: 1000,
       underVoltageV: 21,
@@ -94,13 +98,13 @@ export const scenes = {
     await app.press(/^Node address, Use project/, 'radio');
     await app.press(/^Under-voltage limit, Use device/, 'radio');
     await capture('compare-chosen');
-    await callLock(app, SLAVE_SERIAL, 'setLockInput', false);
+    await callLock('setLockInput', false);
     await app.press('Apply 4 choices');
     await app.press('Change and write');
     await app.waitForText('Secure the gate before writing');
     await capture('compare-gate-refusal');
-    await callLock(app, SLAVE_SERIAL, 'setLockInput', true);
-    await callLock(app, SLAVE_SERIAL, 'setConfig', {releaseDelayMs: 750});
+    await callLock('setLockInput', true);
+    await callLock('setConfig', {releaseDelayMs: 750});
     await app.press('Apply 4 choices');
     await app.press('Change and write');
     await app.waitForText('The lock’s settings have changed');
@@ -112,9 +116,10 @@ export const scenes = {
     await capture('compare-confirmation');
   },
   compareRead: async (app, capture) => {
+    const callLock = createLockCaller(app, SLAVE_SERIAL);
     await importSample(app, 'Line 3.json');
     await app.connect(SLAVE_SERIAL);
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+    await callLock('setBehavior', {
       requestDelaysMs: {readConfig: 20000},
       forcedStatuses: {readConfig: 3},
     });
@@ -122,7 +127,7 @@ export const scenes = {
     await capture('compare-reading');
     await app.waitForText('The lock could not be read');
     await capture('compare-read-failed');
-    await callLock(app, SLAVE_SERIAL, 'setInRange', false);
+    await callLock('setInRange', false);
     await app.waitForText('Waiting for the lock');
     await capture('compare-disconnected');
   },
@@ -133,20 +138,24 @@ export const scenes = {
   },
   wizard: async (app, capture) => {
     const serial = FACTORY_NEW_SERIAL;
+    const callLock = createLockCaller(app, serial);
     await openWithSample(app, serial, 'Commission');
     await app.press(/^Outfeed gate, /);
     await app.advanceTime(3500);
     await capture('identify');
+    await app.press('No');
+    await capture('identify-denied');
+    await app.press('Cancel');
     await app.press('Yes, it blinks');
     await app.waitForText('Write the planned settings');
     await capture('apply');
-    await callLock(app, serial, 'setBehavior', {
+    await callLock('setBehavior', {
       storedConfigOverrides: {nodeAddress: 9},
     });
     await app.press('Write');
     await app.waitForText('The lock holds different values');
     await capture('apply-failed');
-    await callLock(app, serial, 'setBehavior', {storedConfigOverrides: {}});
+    await callLock('setBehavior', {storedConfigOverrides: {}});
     await app.press('Write');
     await app.waitForText('Written and verified');
     await capture('apply-written');
@@ -166,15 +175,16 @@ export const scenes = {
     await capture('done');
   },
   wizardMaster: async (app, capture) => {
+    const callLock = createLockCaller(app, MASTER_SERIAL);
     await importSample(app, 'Line 3.json');
     await app.connect(MASTER_SERIAL);
-    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+    await callLock('setBehavior', {
       forcedStatuses: {identifyDevice: 2},
     });
     await app.press('Commission');
     await app.waitForText('Make the lock blink first');
     await capture('identify-failed');
-    await callLock(app, MASTER_SERIAL, 'setBehavior', {forcedStatuses: {}});
+    await callLock('setBehavior', {forcedStatuses: {}});
     await app.press('Blink again');
     await app.press('Yes, it blinks');
     await app.waitForText('Nothing to write');
@@ -183,16 +193,17 @@ export const scenes = {
     await operateGate(app, MASTER_SERIAL);
     await app.press('Continue');
     await app.fill('Technician', 'Sample technician');
-    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await callLock('setInRange', false);
     await app.waitForText('Reconnect to continue');
     await capture('sign-off-disconnected');
-    await callLock(app, MASTER_SERIAL, 'setInRange', true);
+    await callLock('setInRange', true);
     await app.press('Sign off');
     await app.waitForText('1 of 5 signed off');
     await capture('done-master');
   },
   wizardProblems: async (app, capture) => {
     const serial = STANDALONE_SERIAL;
+    const callLock = createLockCaller(app, serial);
     await app.connect(serial);
     await app.press('Commission');
     await createProjectFromLock(app, 'Palletiser');
@@ -200,24 +211,28 @@ export const scenes = {
     await app.waitForText('Nothing to write');
     await app.press('Continue');
     await app.advanceTime(3500);
-    await callLock(app, serial, 'setGate', 'open');
+    await callLock('setGate', 'open');
     await app.waitForText('Now close the gate');
-    await callLock(app, serial, 'setBehavior', {isTelemetryPaused: true});
+    await callLock('setBehavior', {isTelemetryPaused: true});
     await app.waitForText('No data from the lock');
     await capture('test-no-data');
-    await callLock(app, serial, 'setBehavior', {isTelemetryPaused: false});
+    await callLock('setBehavior', {isTelemetryPaused: false});
     await app.waitForText('Close the gate to begin');
     await capture('test-restarted');
-    await callLock(app, serial, 'setBehavior', {isOutputStuckOn: true});
+    await callLock('setFault', 'E102');
+    await app.waitForText('The lock reports an error');
+    await capture('test-lock-error');
+    await callLock('setFault', 'E102', false);
+    await callLock('setBehavior', {isOutputStuckOn: true});
     await app.waitForText('Test failed');
     await capture('test-failed');
-    await callLock(app, serial, 'setBehavior', {isOutputStuckOn: false});
-    await callLock(app, serial, 'setGate', 'closed');
+    await callLock('setBehavior', {isOutputStuckOn: false});
+    await callLock('setGate', 'closed');
     await app.press('Repeat test');
     await operateGate(app, serial);
     await app.press('Continue');
     await app.fill('Technician', 'Sample technician');
-    await callLock(app, serial, 'setConfig', {autoRelock: true});
+    await callLock('setConfig', {autoRelock: true});
     await app.press('Sign off');
     await app.waitForText('Write the planned settings');
     await capture('test-voided');
@@ -233,7 +248,8 @@ export const scenes = {
   },
   longNames: async (app, capture) => {
     const serial = SLAVE_SERIAL;
-    await callLock(app, serial, 'setConfig', {
+    const callLock = createLockCaller(app, serial);
+    await callLock('setConfig', {
       name: 'Scrap conveyor east access hatch',
     });
     await app.connect(serial);

@@ -65,7 +65,9 @@ const groupByNetwork = (devices, t) =>
 const findFirmwareVersion = (device, context) => {
   const record = context.latestRecords.get(device.id);
   const recordedVersion =
-    record?.serial === device.serial ? record.firmwareVersion : null;
+    record?.serial === device.serial && device.firmwareChangedAt === null
+      ? record.firmwareVersion
+      : null;
   const seenVersion = context.knownDevices[device.serial]?.firmwareVersion;
   return context.statuses[device.id] === 'signedOff'
     ? recordedVersion

@@ -8,11 +8,16 @@ import {
   selectIsUnsynced,
 } from '../deviceWrite/deviceWriteSlice';
 import {
+  knownDeviceSeen,
+  selectKnownDevices,
+} from '../projects/knownDevicesSlice';
+import {
   selectPassedStepCount,
   selectTest,
   selectWizardStep,
 } from './commissioningSlice';
 import {
+  markFirmwareChanged,
   markTestFailed,
   markUnsynced,
   refreshSyncStates,
@@ -46,6 +51,14 @@ const LISTENERS = [
       ) {
         dispatch(refreshSyncStates());
       }
+    },
+  },
+  {
+    actionCreator: knownDeviceSeen,
+    effect: ({payload: knownDevice}, {dispatch, getOriginalState}) => {
+      const previous =
+        selectKnownDevices(getOriginalState())[knownDevice.serial];
+      dispatch(markFirmwareChanged(knownDevice, previous?.firmwareVersion));
     },
   },
   {

@@ -47,10 +47,17 @@ const saveLink = projectData => async (dispatch, getState) => {
   return null;
 };
 
-/** Moves the link if another device of this project holds the serial. */
+/**
+ * Moves the link if another device of this project holds the serial. A failed
+ * test moves with it, or the new device's old record would count again.
+ */
 export const linkToPlannedDevice =
   ({projectId, deviceId}) =>
   async (dispatch, getState) => {
+    const previousDevice = findDeviceBySerial(
+      selectProject(getState(), projectId),
+      selectSerial(getState()),
+    );
     const projectData = getUnlinkedProject(getState(), projectId);
     let linked;
     try {
@@ -62,9 +69,10 @@ export const linkToPlannedDevice =
     } catch (error) {
       return serializeError(error);
     }
-    const hadModel = findDevice(projectData, deviceId).model !== null;
-    dispatch(modelAdopted(hadModel ? null : deviceId));
-    return dispatch(saveLink(linked));
+    const device = findDevice(projectData, deviceId);
+    const testFailedAt = previousDevice?.testFailedAt ?? device.testFailedAt;
+    dispatch(modelAdopted(device.model === null ? deviceId : null));
+    return dispatch(saveLink(updateDevice(linked, deviceId, {testFailedAt})));
   };
 
 /** @param {import('../../domain/linking').MasterChoice|null} args.master For a slave. */

@@ -3,6 +3,7 @@
  * observation is no edit, so `updatedAt` and the project order stay.
  */
 import {findDifferingFields} from '../../domain/deviceConfig';
+import {findLatestRecords} from '../../domain/deviceStatus';
 import {deriveSyncState, findDeviceBySerial} from '../../domain/linking';
 import {updateDevice} from '../../domain/projectEdits';
 import {selectSerial} from '../connection/connectionSlice';
@@ -66,5 +67,28 @@ export const markTestFailed = () => (dispatch, getState) => {
   const failedAt = new Date().toISOString();
   dispatch(
     storeObservation(selectSerial(getState()), 'testFailedAt', () => failedAt),
+  );
+};
+
+/**
+ * Withdraws a sign-off of other firmware. Known devices are not exported, so the
+ * project itself has to hold the change.
+ *
+ * @param {import('../projects/knownDevicesSlice').KnownDevice} knownDevice
+ * @param {string} [previousVersion] Applies to a record without a version.
+ */
+export const markFirmwareChanged = (knownDevice, previousVersion) => {
+  const {serial, firmwareVersion, lastSeenAt} = knownDevice;
+  return storeObservation(
+    serial,
+    'firmwareChangedAt',
+    (device, projectData) => {
+      const record = findLatestRecords(projectData).get(device.id);
+      const testedVersion =
+        record?.firmwareVersion ?? previousVersion ?? firmwareVersion;
+      const hasChanged =
+        record?.serial === serial && testedVersion !== firmwareVersion;
+      return device.firmwareChangedAt ?? (hasChanged ? lastSeenAt : null);
+    },
   );
 };

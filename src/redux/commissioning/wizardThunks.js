@@ -64,7 +64,10 @@ const storeRecord = fields => async (dispatch, getState) => {
     });
   }
   const signed = addRecord(
-    updateDevice(projectData, device.id, {testFailedAt: null}),
+    updateDevice(projectData, device.id, {
+      testFailedAt: null,
+      firmwareChangedAt: null,
+    }),
     createRecordFields(getState(), fields),
   );
   const {status, error} = await dispatch(saveProject(signed));
