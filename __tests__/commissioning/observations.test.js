@@ -7,12 +7,14 @@ import {
 import {deriveDeviceStatuses} from '../../src/domain/deviceStatus';
 import {findDevice} from '../../src/domain/projectEdits';
 import {STATUS} from '../../src/protocol/constants';
-import {readLockConfig} from '../../src/redux/commissioning/syncThunks';
 import {
   openTestStep,
   signOffDevice as signOffConnectedLock,
 } from '../../src/redux/commissioning/wizardThunks';
-import {readNodes} from '../../src/redux/deviceWrite/deviceReadThunks';
+import {
+  readDeviceConfig,
+  readNodes,
+} from '../../src/redux/deviceWrite/deviceReadThunks';
 import {
   writeDeviceConfig,
   writeDeviceNodeTable,
@@ -48,7 +50,7 @@ describe('syncState', () => {
     const {updatedAt} = getProject().project;
     lock.setConfig({autoRelock: true});
 
-    await runThunk(readLockConfig());
+    await runThunk(readDeviceConfig());
 
     expect(getDevice('Robot cell').syncState).toBe('unsynced');
     expect(getProject().project.updatedAt).toBe(updatedAt);

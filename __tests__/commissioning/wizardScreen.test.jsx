@@ -152,4 +152,17 @@ describe('the records list', () => {
 
     expect(screen.getByLabelText('Release delay: 1500 ms')).toBeOnTheScreen();
   });
+
+  test('an imported record without settings opens under its serial', async () => {
+    const projectData = createFullLineProject();
+    const record = {...projectData.commissioning[0], configSnapshot: {}};
+    await renderWithProjects({...projectData, commissioning: [record]});
+    await press(/^Press shop/);
+    await press(/^Commissioning records/);
+
+    await press(/^SL250200, Earlier record/);
+
+    expect(screen.getByLabelText('Serial number: SL250200')).toBeOnTheScreen();
+    expect(screen.queryByText('Settings at sign-off')).toBeNull();
+  });
 });

@@ -1,5 +1,5 @@
 import {createRefusal} from '../../device/verifiedWrite';
-import {AppError, serializeError} from '../../domain/appError';
+import {AppError} from '../../domain/appError';
 import {adoptLockConfig, planSync} from '../../domain/configSync';
 import {findDifferingFields} from '../../domain/deviceConfig';
 import {createModelMismatchError, hasModelMismatch} from '../../domain/linking';
@@ -8,12 +8,6 @@ import {writeDeviceConfig} from '../deviceWrite/deviceWriteThunks';
 import {saveProject} from '../projects/projectThunks';
 import {selectProject} from '../projects/projectsSlice';
 import {selectActiveLink, selectConnectedLock} from './commissioningSlice';
-
-/** Resolves with null, or with a SerializedError. The settings go to the store. */
-export const readLockConfig =
-  () =>
-  (_dispatch, _getState, {session}) =>
-    session.request('readConfig').then(() => null, serializeError);
 
 /**
  * @typedef {Object} SyncRequest

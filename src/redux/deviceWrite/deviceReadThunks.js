@@ -1,8 +1,10 @@
-/** Refreshes `selectDeviceConfig`. Resolves with the Config, or null on failure. */
+import {serializeError} from '../../domain/appError';
+
+/** Refreshes `selectDeviceConfig`. Resolves with null, or with a SerializedError. */
 export const readDeviceConfig =
   () =>
   (_dispatch, _getState, {session}) =>
-    session.request('readConfig').catch(() => null);
+    session.request('readConfig').then(() => null, serializeError);
 
 /** @returns {Promise<import('../../domain/nodeTable').Node[]|null>} Null on failure. */
 export const readNodes =

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
 import {findDifferingFields} from '../../../domain/deviceConfig';
-import {readLockConfig} from '../../../redux/commissioning/syncThunks';
+import {readDeviceConfig} from '../../../redux/deviceWrite/deviceReadThunks';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import WriteFailure from '../../configure/write/WriteFailure';
 import DeviceScreen from '../../connection/DeviceScreen';
@@ -21,7 +21,7 @@ import {useSyncChoices} from './useSyncChoices';
 const Comparison = ({link, lock, onChangeLink}) => {
   const {t} = useTranslation();
   const isLinkUp = useSelector(selectIsLinkUp);
-  const readRequest = useInitialRequest(readLockConfig);
+  const readRequest = useInitialRequest(readDeviceConfig);
   const sync = useSync(link, lock);
   const {device} = sync.link;
   const {deviceConfig} = sync.lock;

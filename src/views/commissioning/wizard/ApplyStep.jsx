@@ -4,7 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {chooseForAll, planSync} from '../../../domain/configSync';
 import {CONFIG_FIELDS, findDifferingFields} from '../../../domain/deviceConfig';
-import {readLockConfig} from '../../../redux/commissioning/syncThunks';
+import {readDeviceConfig} from '../../../redux/deviceWrite/deviceReadThunks';
 import {openTestStep} from '../../../redux/commissioning/wizardThunks';
 import {selectIsLinkUp} from '../../../redux/connection/connectionSlice';
 import Card from '../../components/Card';
@@ -28,7 +28,7 @@ const ApplyStep = ({link, lock}) => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const isLinkUp = useSelector(selectIsLinkUp);
-  const readRequest = useInitialRequest(readLockConfig);
+  const readRequest = useInitialRequest(readDeviceConfig);
   const sync = useSync(link, lock);
   const {projectData, device} = sync.link;
   const {deviceConfig} = sync.lock;

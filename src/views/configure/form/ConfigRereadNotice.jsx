@@ -22,8 +22,8 @@ const ConfigRereadNotice = ({sent, deviceConfig}) => {
 
   const handleRead = async () => {
     setReadStatus('reading');
-    const config = await dispatch(readDeviceConfig());
-    setReadStatus(config ? 'idle' : 'failed');
+    const error = await dispatch(readDeviceConfig());
+    setReadStatus(error ? 'failed' : 'idle');
   };
 
   if (!deviceConfig) {
