@@ -19,6 +19,7 @@ import {
 import {useIsCompact} from '../hooks/useIsCompact';
 import AppText from './AppText';
 import ButtonRow from './ButtonRow';
+import DoubleTapShield from './DoubleTapShield';
 import FadeIn from './FadeIn';
 import FormScrollView from './FormScrollView';
 import {DialogContext} from './dialogContext';
@@ -92,6 +93,8 @@ const Dialog = ({title, message, buttons, onClose, children}) => {
               </View>
             </View>
           </KeyboardAvoidingView>
+          {/* A dialog with several stages has other buttons under each title. */}
+          <DoubleTapShield key={title} />
         </FadeIn>
       </MaxFontScaleContext>
     </Modal>

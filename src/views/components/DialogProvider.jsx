@@ -1,5 +1,6 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 
+import DoubleTapShield from './DoubleTapShield';
 import {DIALOG_DISMISS_MS, DialogContext} from './dialogContext';
 
 /** Presents one dialog at a time, the newest first, with a pause between two. */
@@ -32,7 +33,12 @@ const DialogProvider = ({children}) => {
     [presentedId, requestPresentation],
   );
 
-  return <DialogContext value={value}>{children}</DialogContext>;
+  return (
+    <DialogContext value={value}>
+      {children}
+      {presentedId === null && <DoubleTapShield />}
+    </DialogContext>
+  );
 };
 
 export default DialogProvider;
