@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
 import {advanceTime, press, waitForText} from '../support/renderApp';
@@ -57,3 +58,14 @@ test.each([
     expect(screen.getByText(STUCK_OUTPUT_TITLE)).toBeVisible();
   },
 );
+
+test('a screen reader announces that the output has switched on', async () => {
+  const {lock} = await renderConnectedApp({serial: STANDALONE_SERIAL});
+
+  lock.setLockInput(true);
+  await advanceTime(400);
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('Safety output: ON', {queue: true});
+});

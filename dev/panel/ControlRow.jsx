@@ -43,7 +43,7 @@ const ControlRow = ({control}) => (
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
   label: {width: 92, paddingTop: spacing.md, paddingBottom: spacing.xs},
-  body: {flexGrow: 1, flexShrink: 1, flexBasis: 300, gap: spacing.xs},
+  body: {flexGrow: 1, flexBasis: 300, maxWidth: '100%', gap: spacing.xs},
   options: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
 });
 

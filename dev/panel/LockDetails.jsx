@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.md,
   },
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1, maxWidth: '100%'},
   rows: {gap: spacing.sm, padding: spacing.md},
 });
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {spacing} from '../../assets/theme';
+import {MAX_BAR_FONT_SCALE, spacing} from '../../assets/theme';
 import {
   diagnosticsClosed,
   selectHistoryExport,
@@ -18,6 +18,7 @@ import {
   selectCanReadDevice,
   selectCurrentFaults,
 } from '../../redux/diagnostics/monitorSelectors';
+import {MaxFontScaleContext} from '../components/maxFontScaleContext';
 import SegmentedControl from '../components/SegmentedControl';
 import DeviceScreen from '../connection/DeviceScreen';
 import ActiveTab from './ActiveTab';
@@ -80,13 +81,15 @@ const DiagnosticsScreen = () => {
       action={actionsByTab[tab]}
       footer={isExporting && <ExportProgress />}>
       <View style={styles.tabs}>
-        <SegmentedControl
-          isTabList
-          label={t('diagnostics.title')}
-          options={tabOptions}
-          value={tab}
-          onChange={setTab}
-        />
+        <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+          <SegmentedControl
+            isTabList
+            label={t('diagnostics.title')}
+            options={tabOptions}
+            value={tab}
+            onChange={setTab}
+          />
+        </MaxFontScaleContext>
       </View>
       <Tab />
       <ExportFailureDialog />

@@ -65,7 +65,8 @@ const HistoryList = ({events}) => {
         onEndReachedThreshold={1}
         ListHeaderComponent={HistoryHeader}
         ListFooterComponent={<HistoryFooter eventCount={events.length} />}
-        contentContainerStyle={styles.content}
+        ListHeaderComponentStyle={styles.inset}
+        ListFooterComponentStyle={styles.inset}
       />
       {openEvent && (
         <EventDialog event={openEvent} onClose={() => setOpenSeq(null)} />
@@ -75,7 +76,7 @@ const HistoryList = ({events}) => {
 };
 
 const styles = StyleSheet.create({
-  content: {paddingHorizontal: spacing.lg},
+  inset: {paddingHorizontal: spacing.lg},
 });
 
 export default HistoryList;

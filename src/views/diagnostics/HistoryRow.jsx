@@ -2,9 +2,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, radii, spacing} from '../../assets/theme';
+import {spacing} from '../../assets/theme';
 import {getEventTitle, getFaultState} from '../../domain/events';
 import AppText from '../components/AppText';
+import CardSegment from '../components/CardSegment';
 import IconCircle from '../components/IconCircle';
 import ListRow from '../components/ListRow';
 import {useFormatters} from '../hooks/useFormatters';
@@ -36,12 +37,7 @@ const HistoryRow = ({event, isFirstOfDay, isLastOfDay, onOpen}) => {
           {ts ? formatDay(ts) : t('diagnostics.unknownTime')}
         </AppText>
       )}
-      <View
-        style={[
-          styles.row,
-          isFirstOfDay && styles.firstRow,
-          isLastOfDay && styles.lastRow,
-        ]}>
+      <CardSegment isFirst={isFirstOfDay} isLast={isLastOfDay}>
         <ListRow
           leading={<IconCircle {...appearance} />}
           title={title}
@@ -63,28 +59,16 @@ const HistoryRow = ({event, isFirstOfDay, isLastOfDay, onOpen}) => {
             {[code, stateLabel, isCompact && time].filter(Boolean).join(' · ')}
           </AppText>
         </ListRow>
-      </View>
+      </CardSegment>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  day: {padding: spacing.xs, paddingTop: spacing.md, paddingBottom: spacing.sm},
-  // A border stands in for the card's shadow, which would fall on the next row.
-  row: {
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: radii.card,
-    borderTopRightRadius: radii.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
+  day: {
+    paddingHorizontal: spacing.lg + spacing.xs,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
   },
 });
 

@@ -2,6 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
+import {MAX_BAR_FONT_SCALE} from '../../assets/theme';
 import {filterEvents} from '../../domain/events';
 import {
   historyFilterChanged,
@@ -14,6 +15,7 @@ import {loadOlderEvents} from '../../redux/diagnostics/diagnosticsThunks';
 import {selectCanReadDevice} from '../../redux/diagnostics/monitorSelectors';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
+import {MaxFontScaleContext} from '../components/maxFontScaleContext';
 import HistoryList from './HistoryList';
 import SeverityFilter from './SeverityFilter';
 import TabContent from './TabContent';
@@ -74,7 +76,9 @@ const HistoryTab = () => {
 
   return (
     <>
-      <SeverityFilter value={filter} onChange={handleFilterChange} />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <SeverityFilter value={filter} onChange={handleFilterChange} />
+      </MaxFontScaleContext>
       {matchingEvents.length > 0 ? (
         // The key starts each filter's list at the top.
         <HistoryList key={filter} events={matchingEvents} />
