@@ -11,8 +11,6 @@ import AppText from './AppText';
 import FadeIn from './FadeIn';
 import Icon from './Icon';
 
-const TOAST_DURATION_MS = 3000;
-
 const Toast = ({bottomInset}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -25,7 +23,7 @@ const Toast = ({bottomInset}) => {
     if (toast) {
       const timer = setTimeout(
         () => dispatch(toastExpired()),
-        TOAST_DURATION_MS,
+        toast.expiresAt - Date.now(),
       );
       return () => clearTimeout(timer);
     }
