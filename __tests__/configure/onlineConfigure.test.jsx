@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 
 import {createSampleSiteProject} from '../../dev/sampleProjects';
 import {STATUS} from '../../src/protocol/constants';
+import {disconnectDevice} from '../../src/redux/connection/connectionThunks';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
 import {advanceTime, fill, press, waitForText} from '../support/renderApp';
 import {changeSite, openOnMaster, writeAndWait} from './openScreens';
@@ -241,4 +242,12 @@ test('leaving during a write asks first, and the write still completes', async (
 
   expect(screen.getByRole('button', {name: 'Configure'})).toBeVisible();
   expect(lock.getConfig().releaseDelayMs).toBe(1500);
+});
+
+test('the form is replaced once the session has ended', async () => {
+  const {store} = await openOnMaster('Configure');
+
+  await changeSite(() => store.dispatch(disconnectDevice()));
+
+  expect(screen.getByText('No lock is connected')).toBeVisible();
 });

@@ -8,7 +8,7 @@ import {
 } from '../../dev/simulator/sampleSite';
 import {STATUS} from '../../src/protocol/constants';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
-import {advanceTime, fill, press} from '../support/renderApp';
+import {advanceTime, fill, press, waitForText} from '../support/renderApp';
 import {changeSite, openOnMaster, writeAndWait} from './openScreens';
 
 const VERIFIED_TEXT = 'Written and verified';
@@ -120,4 +120,39 @@ test('a read-back mismatch lists the held and the sent address', async () => {
   expect(
     screen.getByText('On the lock: Address 2 Sent: Address 7'),
   ).toBeVisible();
+});
+
+test('a table is not written while the master cannot be read', async () => {
+  const {lock} = await openNetwork();
+  await fill('Address of Robot cell', '5');
+  await changeSite(() =>
+    lock.setBehavior({forcedStatuses: {readNetwork: STATUS.storageFailure}}),
+  );
+
+  await press('Write');
+
+  expect(screen.getByText('The network could not be read')).toBeVisible();
+  expect(lock.getReceivedFrameCount('writeNetwork')).toBe(0);
+});
+
+test("a write that a slave's open gate blocks leaves that slave's sync state", async () => {
+  const {site, store} = await openNetwork();
+  await fill('Address of Robot cell', '5');
+  await changeSite(() => site.getLock(FIRST_SLAVE_SERIAL).setGate('open'));
+
+  await writeAndWait('Secure the gate before writing');
+
+  const [{devices}] = selectProjects(store.getState());
+  expect(devices[1].syncState).toBe('unknown');
+});
+
+test('a link drop before the first read shows that the master is not connected', async () => {
+  const {lock} = await openOnMaster('Configure');
+  await press('Go back');
+  await changeSite(() => lock.setInRange(false));
+  await waitForText(/^Reconnecting/);
+
+  await press('Network');
+
+  expect(screen.getByText('Not connected')).toBeVisible();
 });

@@ -7,6 +7,7 @@ import {
 import {createProject} from '../../src/domain/project';
 import {addDevice} from '../../src/domain/projectEdits';
 import {selectHasDraftEdits} from '../../src/redux/projects/draftSlice';
+import {buildProject, createMaster} from '../projects/projectTestData';
 import {fill, press} from '../support/renderApp';
 import {openProject} from './openScreens';
 
@@ -135,4 +136,47 @@ test('discarding on leaving restores the draft', async () => {
   await press('Discard');
 
   expect(selectHasDraftEdits(store.getState())).toBe(false);
+});
+
+test("a master's own address is shown", async () => {
+  await openNetwork(buildProject(createMaster('Main', {nodeAddress: 5})));
+
+  expect(screen.getByText('Master · Address 5')).toBeVisible();
+});
+
+test('a detach is confirmed by name', async () => {
+  await openNetwork();
+
+  await press('Detach Robot cell');
+
+  expect(screen.getByText('Robot cell detached')).toBeOnTheScreen();
+});
+
+describe('with 300 standalone devices', () => {
+  const openLargeNetwork = () =>
+    openNetwork(
+      buildProject(
+        createMaster('Main'),
+        ...Array.from({length: 300}, (_, index) => ({
+          name: `Hatch ${index + 1}`,
+        })),
+      ),
+    );
+
+  test('only the first are listed, and the rest are counted', async () => {
+    await openLargeNetwork();
+
+    expect(screen.getByText(/^280 more devices/)).toBeVisible();
+  });
+
+  test('the search finds the last one to attach it', async () => {
+    await openLargeNetwork();
+
+    await fill('Search by name or serial', 'hatch 300');
+    await press('Attach Hatch 300');
+
+    expect(screen.getByLabelText('Address of Hatch 300')).toHaveDisplayValue(
+      '1',
+    );
+  });
 });

@@ -1,6 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFullLineProject} from '../../dev/sampleProjects';
+import {
+  buildPackage,
+  getShownProgress,
+  openUpdateScreen,
+} from '../firmware/support/updateScreen';
 import projectFile from '../fixtures/projectFile.v1.json';
 import {press, renderApp} from '../support/renderApp';
 import {buildNetworkProject} from './projectTestData';
@@ -100,6 +105,18 @@ test('after a failed load, Try again lists the projects', async () => {
   expect(screen.getByText('Line 3')).toBeOnTheScreen();
 });
 
+test('"Connect device" opens an update that is running', async () => {
+  const {install} = await openUpdateScreen();
+  await install(buildPackage({imageSize: 1024 * 1024}));
+  while (!screen.queryByRole('heading', {name: 'Projects'})) {
+    await press('Go back');
+  }
+
+  await press('Connect device');
+
+  expect(getShownProgress()).toBeGreaterThan(0);
+});
+
 describe('after a failed write', () => {
   const renderWithUnstoredProject = async () => {
     const {adapters} = await renderApp();
@@ -127,5 +144,18 @@ describe('after a failed write', () => {
     await press('Export');
 
     expect(JSON.parse(share.sharedFiles[0].text).devices).toHaveLength(5);
+  });
+
+  test('with two projects, the banner asks which one to export', async () => {
+    const adapters = await renderWithUnstoredProject();
+    await importText(adapters, JSON.stringify(projectFile));
+    await press('Close');
+
+    await press('Export');
+    await press(/^Line 3 \(2\)$/);
+
+    expect(adapters.share.sharedFiles).toMatchObject([
+      {fileName: 'Line 3 (2).json'},
+    ]);
   });
 });

@@ -1,11 +1,11 @@
+import {
+  createLongDocument,
+  importDocument,
+  importSample,
+} from '../projectFiles.mjs';
+
 const MASTER_SERIAL = 'SL240101';
 const SLAVE_SERIAL = 'SL240117';
-
-const importSample = async (app, fileName, closeLabel) => {
-  await app.press('Import');
-  await app.chooseSampleFile(fileName);
-  await app.press(closeLabel);
-};
 
 const scrollToText = (app, text) =>
   app
@@ -140,6 +140,17 @@ export const scenes = {
     await capture('planned-save-blocked');
   },
 
+  manyStandalones: async (app, capture) => {
+    await importDocument(app, await createLongDocument());
+    await app.press('Open');
+    await app.press('Network');
+    await app.fill('Search by name or serial', 'strecke 4');
+    await capture('plan-search');
+    await captureEnd(app, capture, 'plan-more-devices');
+    await app.fill('Search by name or serial', 'Robot 9');
+    await captureEnd(app, capture, 'plan-no-matches');
+  },
+
   write: async (app, capture) => {
     await openConfigure(app);
     await capture('online');
@@ -173,10 +184,13 @@ export const scenes = {
     await capture('online-unsynced');
     await callLock(app, SLAVE_SERIAL, 'setBehavior', {
       storedConfigOverrides: {},
-      requestDelaysMs: {writeConfig: 12000},
+      requestDelaysMs: {writeConfig: 40000},
     });
     await writeAndWait(app, 'Writing…');
     await capture('writing');
+    await app.press('Go back');
+    await capture('leave-while-writing');
+    await app.press('Stay here');
     await callLock(app, SLAVE_SERIAL, 'setInRange', false);
     await app.waitForText('The write could not be verified');
     await captureEnd(app, capture, 'write-unconfirmed');
@@ -226,6 +240,19 @@ export const scenes = {
     await callLock(app, MASTER_SERIAL, 'setInRange', false);
     await app.waitForText('No data');
     await capture('live-no-data');
+  },
+
+  notConnected: async (app, capture) => {
+    await app.connect(MASTER_SERIAL);
+    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await app.waitForText(/^Reconnecting/);
+    await app.press('Network');
+    await capture('live-not-connected');
+    await app.evaluatePreview(({store}) => {
+      store.dispatch({type: 'connection/sessionEnded'});
+    });
+    await app.waitForText('No lock is connected');
+    await capture('no-device');
   },
 
   liveNetworkUnavailable: async (app, capture) => {

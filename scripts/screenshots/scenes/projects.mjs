@@ -1,24 +1,10 @@
-import {readFile} from 'node:fs/promises';
-
-const FIXTURE_URL = new URL(
-  '../../../__tests__/fixtures/projectFile.v1.json',
-  import.meta.url,
-);
-const LONG_NAME =
-  'Karosseriebau Seitenwandfertigung Schweißzelle Nord Linie 12';
-
-const readFixture = async () => JSON.parse(await readFile(FIXTURE_URL, 'utf8'));
-
-const importSample = async (app, fileName, closeLabel = 'Close') => {
-  await app.press('Import');
-  await app.chooseSampleFile(fileName);
-  await app.press(closeLabel);
-};
-
-const importDocument = async (app, document) => {
-  await app.press('Import');
-  await app.chooseFile('project.json', JSON.stringify(document));
-};
+import {
+  createLongDocument,
+  importDocument,
+  importSample,
+  LONG_NAME,
+  readFixture,
+} from '../projectFiles.mjs';
 
 const scrollDown = async (app, distance) => {
   await app.page.mouse.move(160, 300);
@@ -118,18 +104,7 @@ export const scenes = {
   },
 
   longList: async (app, capture) => {
-    const document = await readFixture();
-    document.project.name = LONG_NAME;
-    const standalone = document.devices.at(-1);
-    for (let index = document.devices.length; index < 500; index += 1) {
-      document.devices.push({
-        ...standalone,
-        id: `device-${index}`,
-        name: `Wartungsklappe Förderstrecke ${index}`,
-        sortIndex: index,
-      });
-    }
-    await importDocument(app, document);
+    await importDocument(app, await createLongDocument());
     await app.press('Open');
     await app.fill('Search by name or serial', 'strecke 49');
     await scrollDown(app, 380);
@@ -160,6 +135,10 @@ export const scenes = {
     await app.press('Retry');
     await app.waitForText('Still not saved');
     await capture('retry-failed');
+    await app.press('Close');
+    await importSample(app, 'Line 3.json');
+    await app.press('Export');
+    await capture('export-choice');
   },
 
   loadFailure: async (app, capture) => {

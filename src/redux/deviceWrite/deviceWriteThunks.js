@@ -64,7 +64,8 @@ export const writeDeviceNodeTable =
     const result = await dispatch(
       runWrite('network', () => writeNodeTable(session, master, table)),
     );
-    if (result.sent) {
+    // A master that refuses for an open gate has changed no node.
+    if (result.sent && result.error?.code !== 'networkNotSecured') {
       dispatch(markChangedNodesUnsynced(nodes, table));
     }
     return result;

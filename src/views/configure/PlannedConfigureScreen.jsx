@@ -124,6 +124,7 @@ const PlannedConfigureScreen = ({route}) => {
       }>
       <ConfigForm
         form={form}
+        isNew={!deviceId}
         getRoleFields={getRoleFields}
         modelField={
           <FormField form={form} field="model">

@@ -22,7 +22,13 @@ const ADDRESS_RANGE = {
  * @param {(role: string) => Object} props.getRoleFields The address, and the
  *   master of a planned device, that a newly chosen role starts with.
  */
-const DeviceSection = ({form, getRoleFields, modelField, masterField}) => {
+const DeviceSection = ({
+  form,
+  isNew,
+  getRoleFields,
+  modelField,
+  masterField,
+}) => {
   const {t} = useTranslation();
   const {role, nodeAddress} = form.values;
 
@@ -37,6 +43,7 @@ const DeviceSection = ({form, getRoleFields, modelField, masterField}) => {
       <FormField form={form} field="name">
         {({onChange, ...fieldProps}) => (
           <TextField
+            autoFocus={isNew}
             autoCapitalize="sentences"
             autoCorrect={false}
             onChangeText={onChange}

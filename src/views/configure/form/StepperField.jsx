@@ -82,7 +82,7 @@ const StepperField = ({
             changeWithinRange(roundToStep(position, step))
           }
           minimumTrackTintColor={tones.action.color}
-          maximumTrackTintColor={colors.divider}
+          maximumTrackTintColor={colors.inputBorder}
           thumbTintColor={tones.action.color}
           thumbSize={SLIDER_THUMB_SIZE}
           style={styles.slider}

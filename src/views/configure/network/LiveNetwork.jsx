@@ -79,11 +79,7 @@ const LiveNetwork = ({
     <>
       <NetworkDiagram
         {...diagramProps}
-        master={{
-          ...master,
-          subtitle: t('values.role.master'),
-          details: <MasterStateChip />,
-        }}
+        master={{...master, details: <MasterStateChip />}}
         slaves={rows.filter(row => row.isAttached)}
         onDetach={handleDetachPress}
       />

@@ -19,7 +19,7 @@ const ADDRESS_INPUT_WIDTH = 56;
  * @property {string} id
  * @property {string} name
  * @property {number|null} nodeAddress
- * @property {string} [subtitle]
+ * @property {string} [subtitle] For a slave.
  * @property {ReactNode} [details] Further lines under the subtitle.
  */
 
@@ -45,9 +45,13 @@ const NetworkDiagram = ({
   const inputWidth =
     (useIsCompact() ? sizes.touchTarget : ADDRESS_INPUT_WIDTH) * fontScale;
 
-  const getRowProps = ({id, subtitle}) => ({
+  const masterSubtitle =
+    master.nodeAddress === null
+      ? t('values.role.master')
+      : t('network.masterWithAddress', {address: master.nodeAddress});
+
+  const getRowProps = ({id}) => ({
     ref: createTargetRef(id),
-    subtitle,
     error:
       errors[id] &&
       t(errors[id].key, {...getValidationParams(), ...errors[id].params}),
@@ -86,6 +90,7 @@ const NetworkDiagram = ({
         <NodeRow
           {...getRowProps(master)}
           device={{...master, role: 'master'}}
+          subtitle={masterSubtitle}
           hasLineBelow={slaves.length > 0}
           controls={masterControl}>
           {master.details}
@@ -101,6 +106,7 @@ const NetworkDiagram = ({
                 ? null
                 : slave.nodeAddress,
             }}
+            subtitle={slave.subtitle}
             hasLineAbove
             hasLineBelow={index < slaves.length - 1}
             controls={renderSlaveControls(slave)}>

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingRight: spacing.sm,
   },
-  texts: {flexGrow: 1, flexShrink: 1},
+  texts: {flexGrow: 1, maxWidth: '100%'},
   controls: {flexDirection: 'row', alignItems: 'center', maxWidth: '100%'},
 });
 

@@ -69,6 +69,10 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
   };
 
   const handleWrite = async () => {
+    // The write replaces the whole table, so it must start from a current read.
+    if (hasFailed) {
+      return;
+    }
     if (invalidSerials.length > 0) {
       scrollToTarget(invalidSerials[0]);
       return;
@@ -86,6 +90,9 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
   };
 
   const getErrorText = () => {
+    if (hasFailed) {
+      return t('network.readFailed.title');
+    }
     if (table.length === 0) {
       return t('network.slaveRequired');
     }
@@ -100,7 +107,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
       footer={<WriteButton errorText={getErrorText()} onPress={handleWrite} />}>
       <UnsyncedNotice target="network" />
       <LiveNetwork
-        master={{id: masterSerial, name: master.name}}
+        master={{...master, id: masterSerial}}
         nodes={applyNodeEdits(nodes, edits)}
         isFresh={isFresh}
         errors={errors}

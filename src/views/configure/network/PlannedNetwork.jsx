@@ -10,6 +10,7 @@ import {
 } from '../../../domain/projectEdits';
 import {listSlaves} from '../../../domain/topology';
 import {editDraft} from '../../../redux/projects/draftThunks';
+import {toastShown} from '../../../redux/toast/toastSlice';
 import AppText from '../../components/AppText';
 import MenuDialog from '../../components/MenuDialog';
 import DeviceStatusChip from '../../projects/DeviceStatusChip';
@@ -46,6 +47,11 @@ const PlannedNetwork = ({
     onMasterChange(deviceId);
   };
 
+  const handleDetach = ({id, name}) => {
+    dispatch(editDraft(draft => detachSlave(draft, id)));
+    dispatch(toastShown('network.detached', {name}));
+  };
+
   const menuItems = [
     ...candidates.map(({id, name, role}) => ({
       key: id,
@@ -79,11 +85,7 @@ const PlannedNetwork = ({
   return (
     <>
       <NetworkDiagram
-        master={{
-          ...master,
-          subtitle: t('values.role.master'),
-          details: incompleteHint,
-        }}
+        master={{...master, details: incompleteHint}}
         masterControl={
           <NodeAction
             label={t('actions.change')}
@@ -100,9 +102,7 @@ const PlannedNetwork = ({
         onAddressChange={(id, nodeAddress) =>
           dispatch(editDraft(draft => setNodeAddress(draft, id, nodeAddress)))
         }
-        onDetach={({id}) =>
-          dispatch(editDraft(draft => detachSlave(draft, id)))
-        }
+        onDetach={handleDetach}
       />
       {openDialog === 'master' && (
         <MenuDialog

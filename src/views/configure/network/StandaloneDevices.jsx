@@ -2,13 +2,20 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 
+import {
+  filterDevices,
+  MAX_SHORT_LIST_LENGTH,
+} from '../../../domain/deviceSearch';
 import {assignMaster, attachSlave} from '../../../domain/projectEdits';
 import {listMasters} from '../../../domain/topology';
 import {editDraft} from '../../../redux/projects/draftThunks';
+import {toastShown} from '../../../redux/toast/toastSlice';
+import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ListCard from '../../components/ListCard';
 import MenuDialog from '../../components/MenuDialog';
 import SectionHeader from '../../components/SectionHeader';
+import DeviceSearchInput from '../../projects/DeviceSearchInput';
 import MasterMenu from './MasterMenu';
 import NodeAction from './NodeAction';
 import NodeRow from './NodeRow';
@@ -23,6 +30,7 @@ const StandaloneDevices = ({devices, onNetworkEdit}) => {
   const dispatch = useDispatch();
   const [deviceToAttach, setDeviceToAttach] = useState(null);
   const [isChoosingMaster, setIsChoosingMaster] = useState(false);
+  const [query, setQuery] = useState('');
   const masters = listMasters(devices);
   const standalones = devices.filter(device => device.role === 'standalone');
 
@@ -30,13 +38,20 @@ const StandaloneDevices = ({devices, onNetworkEdit}) => {
     return null;
   }
 
+  // The rows are not virtualized, and each edit of an address renders them all.
+  const isLong = standalones.length > MAX_SHORT_LIST_LENGTH;
+  const matches = isLong ? filterDevices(standalones, query) : standalones;
+  const shownDevices = matches.slice(0, MAX_SHORT_LIST_LENGTH);
+  const hiddenCount = matches.length - shownDevices.length;
+
   const makeMaster = ({id}) => {
     dispatch(editDraft(draft => assignMaster(draft, id)));
     onNetworkEdit(id);
   };
 
-  const attachDevice = ({id}, masterId) => {
+  const attachDevice = ({id, name}, masterId) => {
     dispatch(editDraft(draft => attachSlave(draft, id, masterId)));
+    dispatch(toastShown('network.attached', {name}));
     onNetworkEdit(masterId);
   };
 
@@ -59,17 +74,27 @@ const StandaloneDevices = ({devices, onNetworkEdit}) => {
   return (
     <>
       <SectionHeader title={t('network.unattachedSection')} />
-      <ListCard>
-        {standalones.map(device => (
-          <NodeRow
-            key={device.id}
-            device={device}
-            subtitle={t('values.role.standalone')}
-            controls={<NodeAction {...getActionProps(device)} />}
-          />
-        ))}
-      </ListCard>
-      {masters.length > 0 && (
+      {isLong && <DeviceSearchInput query={query} onChange={setQuery} />}
+      {shownDevices.length === 0 ? (
+        <AppText tone="neutral">{t('projects.editor.noMatches')}</AppText>
+      ) : (
+        <ListCard>
+          {shownDevices.map(device => (
+            <NodeRow
+              key={device.id}
+              device={device}
+              subtitle={t('values.role.standalone')}
+              controls={<NodeAction {...getActionProps(device)} />}
+            />
+          ))}
+        </ListCard>
+      )}
+      {hiddenCount > 0 && (
+        <AppText variant="secondary" tone="neutral" isCentered>
+          {t('network.moreDevices', {count: hiddenCount})}
+        </AppText>
+      )}
+      {masters.length > 0 && shownDevices.length > 0 && (
         <Button
           variant="tonal"
           icon="add"
@@ -90,7 +115,7 @@ const StandaloneDevices = ({devices, onNetworkEdit}) => {
         <MenuDialog
           title={t('network.newNetwork')}
           message={t('network.newNetworkMessage')}
-          items={standalones.map(device => ({
+          items={matches.map(device => ({
             key: device.id,
             icon: 'lock',
             label: device.name,

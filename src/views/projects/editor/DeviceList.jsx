@@ -5,6 +5,10 @@ import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {spacing} from '../../../assets/theme';
+import {
+  filterDevices,
+  MAX_SHORT_LIST_LENGTH,
+} from '../../../domain/deviceSearch';
 import {moveDevice} from '../../../domain/projectEdits';
 import {listMasters} from '../../../domain/topology';
 import {
@@ -14,25 +18,19 @@ import {
 import {editDraft} from '../../../redux/projects/draftThunks';
 import AppText from '../../components/AppText';
 import CardSegment from '../../components/CardSegment';
+import FormScrollView from '../../components/FormScrollView';
 import IconButton from '../../components/IconButton';
-import Input from '../../components/Input';
 import SectionHeader from '../../components/SectionHeader';
+import DeviceSearchInput from '../DeviceSearchInput';
 import AddDeviceRow from './AddDeviceRow';
 import DeviceMenuDialogs from './DeviceMenuDialogs';
 import DeviceRow from './DeviceRow';
 import ReorderButtons from './ReorderButtons';
 
-// A longer list gets a search field, and what follows the list moves above it.
-const MAX_SHORT_LIST_LENGTH = 20;
-
-const filterDevices = (devices, query) => {
-  const needle = query.trim().toLowerCase();
-  return devices.filter(({name, serial}) =>
-    `${name} ${serial ?? ''}`.toLowerCase().includes(needle),
-  );
-};
-
-/** The draft's devices. `header` and `footer` scroll with them. */
+/**
+ * The draft's devices. `header` and `footer` scroll with them; in a long
+ * list the footer moves above the devices, where it can be found.
+ */
 const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -46,6 +44,12 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
   const isSearchShown = isLong && !isReordering;
   const shownDevices = isSearchShown ? filterDevices(devices, query) : devices;
   const masters = listMasters(devices);
+
+  // A search would hide the new device.
+  const handleAdd = () => {
+    setQuery('');
+    onAdd();
+  };
 
   const renderControl = device =>
     isReordering ? (
@@ -66,9 +70,7 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
     );
 
   const renderDevice = ({item: device, index}) => (
-    <CardSegment
-      isFirst={!isLong && index === 0}
-      isLast={isLong && index === shownDevices.length - 1}>
+    <CardSegment isFirst={index === 0}>
       <DeviceRow
         device={device}
         masterName={
@@ -81,12 +83,6 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
         control={renderControl(device)}
         onPress={isReordering ? undefined : () => onEdit(device.id)}
       />
-    </CardSegment>
-  );
-
-  const addRow = (
-    <CardSegment isFirst={isLong} isLast={!isLong}>
-      <AddDeviceRow deviceCount={devices.length} onPress={onAdd} />
     </CardSegment>
   );
 
@@ -103,47 +99,36 @@ const DeviceList = ({listRef, devices, onAdd, onEdit, header, footer}) => {
         keyExtractor={device => device.id}
         renderItem={renderDevice}
         ListHeaderComponent={
-          <>
-            <View style={styles.header}>
-              {header}
-              {isLong && footer}
-              <SectionHeader
-                title={t('projects.editor.devices')}
-                action={devices.length > 1 ? reorderAction : undefined}
-              />
-              {isSearchShown && (
-                <Input
-                  label={t('projects.editor.search')}
-                  placeholder={t('projects.editor.search')}
-                  value={query}
-                  autoCapitalize="none"
-                  autoCorrect={false}
-                  returnKeyType="search"
-                  onChangeText={setQuery}
-                />
-              )}
-            </View>
-            {isLong && addRow}
-          </>
+          <View style={styles.header}>
+            {header}
+            {isLong && footer}
+            <SectionHeader
+              title={t('projects.editor.devices')}
+              action={devices.length > 1 ? reorderAction : undefined}
+            />
+            {isSearchShown && (
+              <DeviceSearchInput query={query} onChange={setQuery} />
+            )}
+          </View>
         }
         ListEmptyComponent={
-          <CardSegment isFirst={!isLong} isLast={isLong}>
+          <CardSegment isFirst>
             <AppText tone="neutral" style={styles.emptyText}>
               {t(`projects.editor.${isLong ? 'noMatches' : 'noDevices'}`)}
             </AppText>
           </CardSegment>
         }
         ListFooterComponent={
-          isLong ? null : (
-            <>
-              {addRow}
-              <View style={styles.footer}>{footer}</View>
-            </>
-          )
+          <>
+            <CardSegment isLast>
+              <AddDeviceRow deviceCount={devices.length} onPress={handleAdd} />
+            </CardSegment>
+            {!isLong && <View style={styles.footer}>{footer}</View>}
+          </>
         }
         // Anchoring to the first visible row would scroll the list when it moves.
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardShouldPersistTaps="handled"
+        renderScrollComponent={FormScrollView}
         contentContainerStyle={styles.content}
       />
       {dialog && (
