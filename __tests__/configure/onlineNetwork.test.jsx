@@ -156,3 +156,15 @@ test('a link drop before the first read shows that the master is not connected',
 
   expect(screen.getByText('Not connected')).toBeVisible();
 });
+
+test('after a link drop during a write, the reconnect reports what the master holds', async () => {
+  const {lock} = await openNetwork();
+  await fill('Address of Robot cell', '5');
+  lock.setBehavior({writeResponseFault: 'dropLink'});
+
+  await writeAndWait('The write could not be verified');
+
+  expect(
+    await waitForText('It holds the network that was sent.'),
+  ).toBeVisible();
+});

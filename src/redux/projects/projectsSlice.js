@@ -71,13 +71,10 @@ export const {
   projectDeleted,
 } = projectsSlice.actions;
 
-export const {
-  selectHasLoadFailed,
-  selectProjectsById,
-  selectProject,
-  selectUnreadableProjects,
-  selectUnstoredProjectIds,
-} = projectsSlice.selectors;
+export const {selectHasLoadFailed, selectProject, selectUnreadableProjects} =
+  projectsSlice.selectors;
+
+const {selectProjectsById, selectUnstoredProjectIds} = projectsSlice.selectors;
 
 /** Every ProjectData, most recently modified first. */
 export const selectProjects = createSelector([selectProjectsById], byId =>

@@ -24,6 +24,7 @@ import {useDeviceWrite, WRITE_RESULT_KEY} from '../write/useDeviceWrite';
 import LiveNetwork from './LiveNetwork';
 import NodesUnavailable from './NodesUnavailable';
 import PlanComparison from './PlanComparison';
+import TableRereadNotice from './TableRereadNotice';
 import {useLiveNodes} from './useLiveNodes';
 
 /** Online Network for one master. `master` is its Config. */
@@ -55,6 +56,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
   const isResultOutdated =
     result?.status === 'verified' &&
     findDifferingSerials(result.sent.nodes, table).length > 0;
+  const lacksReadBack = result?.status === 'failed' && !result.readBack;
   const errors = findNodeErrors(master, table, getName);
   const invalidSerials = Object.keys(errors);
 
@@ -134,8 +136,14 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         target="network"
         result={result}
         isOutdated={isResultOutdated}
-        getNodeName={getName}
-      />
+        getNodeName={getName}>
+        {lacksReadBack && isFresh && !hasFailed && (
+          <TableRereadNotice
+            sentTable={result.sent.nodes}
+            deviceTable={deviceTable}
+          />
+        )}
+      </WriteOutcome>
       <WriteLeaveGuard hasEdits={hasEdits} />
     </DeviceScreen>
   );
