@@ -1,15 +1,13 @@
-import Slider from '@react-native-community/slider';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
-import {colors, sizes, spacing, tones} from '../../../assets/theme';
+import {spacing} from '../../../assets/theme';
 import {clampToRange, roundToStep} from '../../../domain/numberEntry';
 import AppText from '../../components/AppText';
 import Field from '../../components/Field';
 import IconButton from '../../components/IconButton';
+import ThumbSlider from '../../components/ThumbSlider';
 import NumberInput from '../NumberInput';
-
-const SLIDER_THUMB_SIZE = 24;
 
 /**
  * A number with steppers, an entry and optionally a slider. Other props go to
@@ -72,20 +70,11 @@ const StepperField = ({
         />
       </View>
       {hasSlider && (
-        <Slider
-          accessibilityLabel={t('configure.slider', {label})}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
+        <ThumbSlider
+          label={t('configure.slider', {label})}
+          range={range}
           value={clampToRange(value, range)}
-          onValueChange={position =>
-            changeWithinRange(roundToStep(position, step))
-          }
-          minimumTrackTintColor={tones.action.color}
-          maximumTrackTintColor={colors.inputBorder}
-          thumbTintColor={tones.action.color}
-          thumbSize={SLIDER_THUMB_SIZE}
-          style={styles.slider}
+          onChange={position => changeWithinRange(roundToStep(position, step))}
         />
       )}
     </Field>
@@ -103,7 +92,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
-  slider: {height: sizes.touchTarget, marginVertical: -spacing.xs},
 });
 
 export default StepperField;
