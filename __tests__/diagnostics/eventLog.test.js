@@ -54,6 +54,32 @@ test('gaps in seq lose no event', async () => {
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
 });
 
+test('the lowest and the highest readable seq are both read', async () => {
+  const {lock, session} = await connectSession(0);
+  lock.addEvent({code: 'I301', seq: 0});
+  lock.addEvent({code: 'I301', seq: 0xfffffffe});
+
+  const events = await settle(readAllEvents(session));
+
+  expect(listSeqs(events)).toEqual([0xfffffffe, 0]);
+});
+
+test('a lock that sends fewer events than requested still fills the page', async () => {
+  const {lock, session} = await connectSession(120);
+  lock.interceptFrames({
+    direction: 'toLock',
+    name: 'readEvents',
+    onMatch: ({fields}) => {
+      fields.maxCount = Math.min(fields.maxCount, 8);
+    },
+  });
+
+  const page = await settle(readEventPage(session));
+
+  expect(listSeqs(page.events)).toEqual(listLockSeqs(lock).slice(0, 50));
+  expect(lock.getReceivedFrameCount('readEvents')).toBe(7);
+});
+
 test.each([0, 20, 49])(
   'a corrupted frame at eventIndex %i is requested again with the remainder',
   async eventIndex => {
@@ -140,6 +166,20 @@ test('a fault that is cleared after its frame was sent is read as cleared', asyn
   const page = await settle(readEventPage(session));
 
   expect(page.events[0]).toMatchObject({code: 'W203', cleared: true});
+});
+
+test('a fault that is cleared while the active faults are read is not active', async () => {
+  const {lock, session} = await connectSession(0);
+  lock.setFault('W203');
+  lock.setFault('W204');
+  interceptEvents(lock, {
+    skipCount: 1,
+    onMatch: () => lock.setFault('W204', false),
+  });
+
+  expect(await settle(readActiveFaults(session))).toMatchObject([
+    {code: 'W203'},
+  ]);
 });
 
 test('more than one page of active faults is read completely', async () => {
