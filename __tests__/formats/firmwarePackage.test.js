@@ -6,11 +6,14 @@ import {buildFirmwarePackage} from '../../dev/samplePackages';
 import {computeSha256} from '../../dev/simulator/firmwareImage';
 import {AppError} from '../../src/domain/appError';
 import {readFirmwarePackage} from '../../src/formats/firmwarePackage';
+import {
+  LOCAL_HEADER_SIGNATURE,
+  createEndlessBlock,
+  patchLastHeader,
+  zipWithDataDescriptors,
+} from './zipBuilders';
 
 const MEBIBYTE = 1024 * 1024;
-const CENTRAL_HEADER_SIGNATURE = Buffer.from('PK\x01\x02', 'latin1');
-const COMPRESSION_OFFSET = 10;
-const ORIGINAL_SIZE_OFFSET = 24;
 
 const buildPackage = options =>
   buildFirmwarePackage({imageSize: 300, ...options});
@@ -27,22 +30,13 @@ const MANIFEST_BYTES = strToU8(JSON.stringify(MANIFEST));
 
 const readPackage = bytes => readFirmwarePackage(bytes, computeSha256);
 
-const getReadError = (bytes, hash = computeSha256) => {
+const getReadError = bytes => {
   try {
-    readFirmwarePackage(bytes, hash);
+    readPackage(bytes);
     return null;
   } catch (error) {
     return error;
   }
-};
-
-/** Rewrites the central directory's header of the archive's last entry. */
-const patchLastHeader = (bytes, {compression, originalSize}) => {
-  const archive = Buffer.from(bytes);
-  const offset = archive.lastIndexOf(CENTRAL_HEADER_SIGNATURE);
-  archive.writeUInt16LE(compression, offset + COMPRESSION_OFFSET);
-  archive.writeUInt32LE(originalSize, offset + ORIGINAL_SIZE_OFFSET);
-  return new Uint8Array(archive);
 };
 
 const zipWithImage = imageBytes =>
@@ -50,6 +44,9 @@ const zipWithImage = imageBytes =>
     {'manifest.json': MANIFEST_BYTES, 'firmware.bin': imageBytes},
     {level: 0},
   );
+
+const zipWithDeflatedImage = (deflatedBytes, originalSize) =>
+  patchLastHeader(zipWithImage(deflatedBytes), {compression: 8, originalSize});
 
 test('a valid package yields its model, version, hash and image', () => {
   expect(readPackage(buildPackage().bytes)).toEqual({
@@ -73,6 +70,18 @@ test.each([
   expect(readPackage(buildPackage(options).bytes)).toEqual(
     readPackage(buildPackage().bytes),
   );
+});
+
+test('an image that contains a ZIP signature is read past it', () => {
+  const content = new Uint8Array(200000).fill(1);
+  content.set(LOCAL_HEADER_SIGNATURE, 1000);
+  const manifest = {...MANIFEST, sha256: computeSha256(content)};
+  const bytes = zipWithDataDescriptors({
+    'firmware.bin': content,
+    'manifest.json': strToU8(JSON.stringify(manifest)),
+  });
+
+  expect(readPackage(bytes).sha256).toBe(manifest.sha256);
 });
 
 test.each([
@@ -159,15 +168,28 @@ describe('size limits', () => {
     expect(getReadError(bytes).code).toBe('firmwareImageOverLimit');
   });
 
-  test('an image that understates its size is not inflated beyond it', () => {
-    const bytes = patchLastHeader(
-      zipWithImage(deflateRawSync(Buffer.alloc(64 * MEBIBYTE))),
-      {compression: 8, originalSize: 100000},
+  test('an image that understates its size is refused with its own error', () => {
+    const bytes = zipWithDeflatedImage(
+      deflateRawSync(Buffer.alloc(64 * MEBIBYTE)),
+      100000,
     );
-    const hash = jest.fn(computeSha256);
 
-    expect(getReadError(bytes, hash).code).toBe('firmwareChecksumMismatch');
-    expect(hash.mock.calls[0][0].buffer.byteLength).toBe(100000);
+    expect(getReadError(bytes).code).toBe('firmwareArchiveOverInflates');
+  });
+
+  test('an image of one deflate block that yields 8 GB is refused', () => {
+    const bytes = zipWithDeflatedImage(createEndlessBlock(8 * MEBIBYTE), 1000);
+
+    expect(getReadError(bytes).code).toBe('firmwareArchiveOverInflates');
+  });
+
+  test('an image whose deflate data ends megabytes early is refused', () => {
+    const bytes = zipWithDeflatedImage(
+      Buffer.concat([deflateRawSync(image), Buffer.alloc(8 * MEBIBYTE)]),
+      MEBIBYTE,
+    );
+
+    expect(getReadError(bytes).code).toBe('firmwareArchiveDamaged');
   });
 
   test('a stored manifest that understates its size is measured by its bytes', () => {

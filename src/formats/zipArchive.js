@@ -1,16 +1,22 @@
-import {unzipSync} from 'fflate';
+import {Unzip, UnzipInflate, unzipSync} from 'fflate';
 
 import {AppError} from '../domain/appError';
 
 /** @typedef {{index: number, path: string, byteCount: number}} ZipEntry */
 
+// Deflate expands at most 1032 times, so one slice yields at most about 4 MiB.
+const SLICE_BYTE_COUNT = 4096;
+// A stored deflate block, of up to 64 KiB, yields nothing until it is complete.
+const MAX_EMPTY_SLICE_COUNT = 32;
+
+const createDamagedError = detail =>
+  new AppError('firmwareArchiveDamaged', 'ZIP archive is unreadable', {detail});
+
 const unzipEntries = (bytes, filter) => {
   try {
     return Object.values(unzipSync(bytes, {filter}));
   } catch (error) {
-    throw new AppError('firmwareArchiveDamaged', 'ZIP archive is unreadable', {
-      detail: error.message,
-    });
+    throw createDamagedError(error.message);
   }
 };
 
@@ -39,13 +45,47 @@ export const listZipEntries = bytes => {
 };
 
 /**
- * Returns at most `entry.byteCount` bytes, also if the header understates the
- * size: fflate inflates into a buffer of the declared size and stops after the
- * deflate block that fills it.
- *
- * @param {ZipEntry} entry
+ * `unzipSync` cannot be stopped inside a deflate block, and one block can hold
+ * gigabytes. The streaming reader can, so it measures the entry first. It does
+ * not supply the content, because it cuts off a valid entry that has a data
+ * descriptor (macOS) and happens to contain a ZIP signature.
  */
+const assertDeclaredSize = (bytes, {path, byteCount}) => {
+  let inflatedByteCount = 0;
+  let emptySliceCount = 0;
+  const unzip = new Unzip(file => {
+    if (normalizePath(file.name) === path) {
+      file.ondata = (_error, chunk) => {
+        inflatedByteCount += chunk?.length ?? 0;
+        emptySliceCount = chunk?.length ? 0 : emptySliceCount + 1;
+      };
+      file.start();
+    }
+  });
+  unzip.register(UnzipInflate);
+
+  for (let offset = 0; offset < bytes.length; offset += SLICE_BYTE_COUNT) {
+    try {
+      unzip.push(bytes.subarray(offset, offset + SLICE_BYTE_COUNT));
+    } catch (error) {
+      throw createDamagedError(error.message);
+    }
+    if (inflatedByteCount > byteCount) {
+      throw new AppError(
+        'firmwareArchiveOverInflates',
+        'archive entry exceeds its declared size',
+        {byteCount},
+      );
+    }
+    if (emptySliceCount > MAX_EMPTY_SLICE_COUNT) {
+      throw createDamagedError('deflate data yields no output');
+    }
+  }
+};
+
+/** @param {ZipEntry} entry */
 export const extractZipEntry = (bytes, entry) => {
+  assertDeclaredSize(bytes, entry);
   // Selected by index, because an archive can repeat a name any number of times.
   let index = -1;
   const [content] = unzipEntries(bytes, () => {
