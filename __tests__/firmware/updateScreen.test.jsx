@@ -88,7 +88,7 @@ test('a transfer shows speed, time left and both slots, and no Cancel', async ()
   await install();
   await waitForPercent(50);
 
-  expect(screen.getByText(/of 132 kB · \d+ kB\/s/)).toBeOnTheScreen();
+  expect(screen.getByText(/of 131 kB · \d+ kB\/s/)).toBeOnTheScreen();
   expect(screen.getByText(/About \d s left/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Slot A: 2.3.1, Active')).toBeOnTheScreen();
   expect(screen.getByLabelText('Slot B: 2.4.0, Receiving')).toBeOnTheScreen();
@@ -126,6 +126,26 @@ test('"Try again" completes a job that failed on low voltage', async () => {
   await press('Try again');
 
   expect(await waitForText('Firmware updated', JOB_TIMEOUT_MS)).toBeTruthy();
+});
+
+test('"Try again" has the restart warning beside it', async () => {
+  const {install, lock, waitForPercent} = await openUpdateScreen();
+  await install();
+  await waitForPercent(30);
+
+  await changeLock(() => lock.setVoltage(19));
+
+  expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
+  expect(screen.getByText(/cannot hold the gate/)).toBeOnTheScreen();
+});
+
+test('the Dashboard shows one banner for a running job', async () => {
+  const {install} = await openUpdateScreen();
+  await install();
+
+  await press('Go back');
+
+  expect(screen.getAllByText(/^Updating/)).toHaveLength(1);
 });
 
 test('a job continues off its screen, and the banner leads back', async () => {

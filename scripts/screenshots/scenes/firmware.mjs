@@ -1,15 +1,9 @@
+import {createLockCaller} from '../../browser/lockControls.mjs';
+
 const SERIAL = 'SL240150';
 const VALID_FILE = 'sl600-2.4.0.zip';
 const JOB_TIMEOUT = {timeout: 180000};
 const MINUTE_MS = 60000;
-
-const callLock = (app, method, ...args) =>
-  app.evaluatePreview(
-    ({site}, call) => {
-      site.getLock(call.serial)[call.method](...call.args);
-    },
-    {serial: SERIAL, method, args},
-  );
 
 const updatePhone = (app, changes) =>
   app.evaluatePreview(({site}, values) => site.phone.update(values), changes);
@@ -21,7 +15,7 @@ const reloadApp = async app => {
 
 const openScreen = async (app, behavior = {}) => {
   await app.connect(SERIAL);
-  await callLock(app, 'setBehavior', behavior);
+  await createLockCaller(app, SERIAL)('setBehavior', behavior);
   await app.press('Update');
 };
 
@@ -47,21 +41,22 @@ const waitForPercent = (app, pattern) =>
 
 export const scenes = {
   validation: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await openScreen(app);
     await capture('idle');
     await chooseFile(app, VALID_FILE);
     await app.waitForText('Before installing');
     await capture('ready');
-    await callLock(app, 'setLockInput', true);
-    await callLock(app, 'setVoltage', 19.9);
+    await callLock('setLockInput', true);
+    await callLock('setVoltage', 19.9);
     await app.waitForText('Put the lock in standby');
     await capture('blocked');
-    await callLock(app, 'setLockInput', false);
-    await callLock(app, 'setVoltage', 24.1);
-    await callLock(app, 'setBehavior', {isTelemetryPaused: true});
+    await callLock('setLockInput', false);
+    await callLock('setVoltage', 24.1);
+    await callLock('setBehavior', {isTelemetryPaused: true});
     await app.waitForText('No live data from the lock');
     await capture('no-data');
-    await callLock(app, 'setBehavior', {isTelemetryPaused: false});
+    await callLock('setBehavior', {isTelemetryPaused: false});
     await app.press('Cancel');
     await app.waitForText('Connected');
     await capture('last-package');
@@ -96,6 +91,7 @@ export const scenes = {
   },
 
   transfer: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await updatePhone(app, {packetsPerEvent: 2, dropEveryNthWrite: 150});
     await install(app, {
       eraseDurationMs: 10000,
@@ -106,20 +102,20 @@ export const scenes = {
     await capture('erasing');
     await waitForPercent(app, '1\\d');
     await capture('transferring');
-    await callLock(app, 'setInRange', false);
+    await callLock('setInRange', false);
     await app.waitForText('Move closer to the lock');
     await capture('paused');
     await app.press('Go back');
     await capture('banner');
     await app.press('Show');
-    await callLock(app, 'setInRange', true);
+    await callLock('setInRange', true);
     await app.waitForText(/^Resumed from/);
     await capture('resumed');
-    await callLock(app, 'setBehavior', {selfTestDurationMs: 0});
-    await callLock(app, 'powerCycle');
+    await callLock('setBehavior', {selfTestDurationMs: 0});
+    await callLock('powerCycle');
     await app.waitForText('Continuing from 0%', JOB_TIMEOUT);
     await capture('resumed-lower');
-    await callLock(app, 'setBehavior', {selfTestDurationMs: 20000});
+    await callLock('setBehavior', {selfTestDurationMs: 20000});
     await updatePhone(app, {packetsPerEvent: 6, connectionIntervalMs: 8});
     await app.waitForText(/checking the new firmware/, JOB_TIMEOUT);
     await capture('verifying');
@@ -137,18 +133,19 @@ export const scenes = {
   },
 
   failures: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await install(app, {isFlashCorrupt: true});
     await waitForPercent(app, '[1-5]\\d');
-    await callLock(app, 'setVoltage', 19);
+    await callLock('setVoltage', 19);
     await app.waitForText('The supply fell below 20 V');
     await capture('voltage-sag');
-    await callLock(app, 'setVoltage', 24.1);
+    await callLock('setVoltage', 24.1);
     await updatePhone(app, {connectionIntervalMs: 8});
     await app.advanceTime(1000);
     await app.press('Try again');
     await app.waitForText('The stored firmware is damaged', JOB_TIMEOUT);
     await capture('flash-corrupted');
-    await callLock(app, 'setBehavior', {
+    await callLock('setBehavior', {
       isFlashCorrupt: false,
       isSelfTestFailing: true,
     });
@@ -158,7 +155,8 @@ export const scenes = {
   },
 
   expired: async (app, capture) => {
-    await callLock(app, 'dropLinkAtPercent', 5, 10 * MINUTE_MS);
+    const callLock = createLockCaller(app, SERIAL);
+    await callLock('dropLinkAtPercent', 5, 10 * MINUTE_MS);
     await install(app);
     await app.waitForText('Move closer to the lock', JOB_TIMEOUT);
     await app.page.clock.fastForward(5 * MINUTE_MS);
@@ -167,6 +165,7 @@ export const scenes = {
   },
 
   unknown: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await installQuickly(app, {staysOfflineAfterReboot: true});
     await app.waitForText('Restarting', JOB_TIMEOUT);
     await app.advanceTime(6000);
@@ -175,7 +174,7 @@ export const scenes = {
     await capture('result-unknown');
     await reloadApp(app);
     await capture('result-unknown-banner');
-    await callLock(app, 'setInRange', true);
+    await callLock('setInRange', true);
     await app.press('Connect device');
     await app.press(new RegExp(SERIAL));
     await app.fill(

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useNavigation, useRoute} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -22,12 +22,20 @@ const APPEARANCES = {
   disconnected: {tone: 'neutral', icon: 'bluetooth-disabled'},
 };
 
+// Outside the job's screen, FirmwareJobBanner reports these with the progress.
+const UPDATE_STATES = ['updating', 'updateReconnecting'];
+
 const ConnectionBanner = () => {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const route = useRoute();
   const bannerState = useSelector(selectBannerState);
   const attempt = useSelector(selectReconnectAttempt);
+
+  if (UPDATE_STATES.includes(bannerState) && route.name !== 'FirmwareUpdate') {
+    return null;
+  }
 
   const handleReconnect = () => dispatch(reconnectDevice());
 

@@ -9,6 +9,7 @@ import {checkResult, repeatJob} from '../../redux/firmware/jobThunks';
 import {choosePackage} from '../../redux/firmware/packageThunks';
 import Button from '../components/Button';
 import ConnectButton from './ConnectButton';
+import FooterNote from './FooterNote';
 
 /** The main step that follows from a job's result. */
 const ResultAction = ({job}) => {
@@ -32,11 +33,14 @@ const ResultAction = ({job}) => {
     );
   }
   return canRetryJob(job) ? (
-    <Button
-      icon="refresh"
-      label={t('actions.retry')}
-      onPress={() => dispatch(repeatJob(job))}
-    />
+    <>
+      <FooterNote text={t('firmware.restartWarning')} />
+      <Button
+        icon="refresh"
+        label={t('actions.retry')}
+        onPress={() => dispatch(repeatJob(job))}
+      />
+    </>
   ) : (
     <Button
       icon="folder-open"
