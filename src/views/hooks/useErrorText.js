@@ -9,6 +9,8 @@ export const useErrorText = ({code, params}) => {
   const translatePart = part =>
     t([`errors.${code}.${part}`, `errors.unexpected.${part}`], {
       detail: code,
+      // Selects `message_<statusName>` where a refusal has its own explanation.
+      context: params?.statusName,
       // Project errors quote a validation message by its translation key.
       problem: params?.problemKey && t(params.problemKey, params),
       ...params,
