@@ -116,9 +116,9 @@ export const createBleDeviceLink = ({createBleManager}) => {
 
   const scanForDeviceId = serial =>
     new Promise((resolve, reject) => {
-      const stopScan = scan(result => {
+      scan(result => {
         if (result.serial === serial) {
-          stopScan();
+          scanner.stop();
           resolve(scanner.getDeviceId(serial));
         }
       }, reject);

@@ -41,6 +41,12 @@ export const getInstallKind = ({
 export const requiresConfirmation = job =>
   ['downgrade', 'sameVersion'].includes(getInstallKind(job));
 
+/** Whether two jobs take the same lock from the same image to the same one. */
+export const isSameChange = (job, otherJob) =>
+  ['serial', 'fromSha256', 'sha256', 'toVersion'].every(
+    field => job[field] === otherJob[field],
+  );
+
 /**
  * @param {Object|null} telemetry null if there is no fresh sample.
  * @returns {('noTelemetry'|'voltageTooLow'|'notInStandby')[]}

@@ -1,3 +1,4 @@
+import {AppError} from '../domain/appError';
 import {FRAME_TYPE, STATUS} from './constants';
 import {createStructCodec, decodeValue, encodeValue, u8} from './fieldCodecs';
 import {CRC_LENGTH, HEADER_LENGTH} from './frame';
@@ -26,6 +27,14 @@ export const getFrameName = type => FRAME_NAMES.get(type);
 /** @returns {string|undefined} The key of `status` in STATUS. */
 export const getStatusName = status =>
   Object.keys(STATUS).find(name => STATUS[name] === status);
+
+/** @param {string} request The name of the frame that the device refused. */
+export const createRefusalError = (request, status) =>
+  new AppError('deviceRefused', 'device refused request', {
+    request,
+    status,
+    statusName: getStatusName(status) ?? 'unknown',
+  });
 
 /** @param {keyof REQUEST_LAYOUTS} name */
 export const encodeRequest = (name, requestId, fields = {}) => ({

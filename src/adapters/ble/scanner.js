@@ -1,5 +1,6 @@
 import {toByteArray} from 'base64-js';
 
+import {getSteadyTime} from '../../domain/steadyClock';
 import {COMPANY_ID, SERVICE_UUID} from '../../protocol/constants';
 import {decodeValue} from '../../protocol/fieldCodecs';
 import {MANUFACTURER_DATA} from '../../protocol/layouts';
@@ -86,7 +87,7 @@ export const createScanner = ({getManager, onScanningChange}) => {
     if (!subscriber || !isPoweredOn || activeScan) {
       return;
     }
-    const now = Date.now();
+    const now = getSteadyTime();
     startTimes = startTimes.filter(time => now - time < START_WINDOW_MS);
     if (startTimes.length >= MAX_START_COUNT) {
       const delayMs = startTimes[0] + START_WINDOW_MS - now;

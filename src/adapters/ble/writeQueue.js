@@ -1,4 +1,5 @@
 import {AppError} from '../../domain/appError';
+import {getSteadyTime} from '../../domain/steadyClock';
 
 const WRITE_TIMEOUT_MS = 3000;
 
@@ -21,9 +22,9 @@ export const createWriteQueue = ({writePacket, onFailure}) => {
     if (entries.length === 0) {
       return;
     }
-    const remainingMs = writeStartedAt + WRITE_TIMEOUT_MS - Date.now();
+    const remainingMs = writeStartedAt + WRITE_TIMEOUT_MS - getSteadyTime();
     if (remainingMs > 0) {
-      timer = setTimeout(checkTimeout, Math.min(remainingMs, WRITE_TIMEOUT_MS));
+      timer = setTimeout(checkTimeout, remainingMs);
     } else {
       onFailure(
         new AppError('writeTimeout', 'write timeout', {
@@ -35,7 +36,7 @@ export const createWriteQueue = ({writePacket, onFailure}) => {
 
   const writeNextPacket = () => {
     const entry = entries[0];
-    writeStartedAt = Date.now();
+    writeStartedAt = getSteadyTime();
     timer ??= setTimeout(checkTimeout, WRITE_TIMEOUT_MS);
     writePacket(entry.packets[entry.packetIndex]).then(
       handlePacketWritten,

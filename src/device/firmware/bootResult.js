@@ -1,7 +1,8 @@
 import {RECONNECT_INTERVAL_MS} from '../../domain/connection';
 import {RESULT_UNKNOWN_CODE} from '../../domain/firmwareJob';
 import {getBootOutcome} from '../../domain/firmwareRules';
-import {runBeforeDeadline, waitForRetry} from './deadlines';
+import {getSteadyTime} from '../../domain/steadyClock';
+import {getRemainingMs, runBeforeDeadline, waitForRetry} from './deadlines';
 import {UpdateError} from './updateErrors';
 
 const RESULT_TIMEOUT_MS = 120 * 1000;
@@ -25,12 +26,12 @@ export const waitForBootOutcome = async (
   isLinkUsable,
 ) => {
   const deadline = {
-    deadlineAt: Date.now() + RESULT_TIMEOUT_MS,
+    deadlineAt: getSteadyTime() + RESULT_TIMEOUT_MS,
     createError: createUnknownResultError,
   };
   let canPoll = isLinkUsable;
 
-  while (Date.now() < deadline.deadlineAt) {
+  while (getRemainingMs(deadline) > 0) {
     reporter.reportActivity({
       phase: 'rebooting',
       activity: canPoll ? 'selfTest' : 'restarting',

@@ -1,10 +1,13 @@
 import {AppError} from '../../domain/appError';
+import {getSteadyTime} from '../../domain/steadyClock';
 import {STATUS} from '../../protocol/constants';
-import {CHUNK_OVERHEAD, getStatusName} from '../../protocol/messages';
+import {CHUNK_OVERHEAD, createRefusalError} from '../../protocol/messages';
 import {UpdateError} from './updateErrors';
 
 const PROGRESS_TIMEOUT_MS = 3000;
 const MAX_STALLED_EPOCH_COUNT = 5;
+// A device that keeps losing acknowledged data makes progress in every epoch.
+const MAX_DATA_LOSS_COUNT = 5;
 const EPOCH_COUNT = 256;
 
 const createOffsetError = (nextOffset, imageSize) =>
@@ -39,7 +42,8 @@ export const sendImage = async ({
   let sendOffset = resumeOffset;
   let hasEpochProgress = false;
   let stalledEpochCount = 0;
-  let progressDeadlineAt = Date.now() + PROGRESS_TIMEOUT_MS;
+  let dataLossCount = 0;
+  let progressDeadlineAt = getSteadyTime() + PROGRESS_TIMEOUT_MS;
   let progressTimer;
   let failure = null;
   let wakeSender = () => {};
@@ -51,11 +55,18 @@ export const sendImage = async ({
 
   const beginEpoch = nextOffset => {
     stalledEpochCount = hasEpochProgress ? 0 : stalledEpochCount + 1;
-    if (stalledEpochCount >= MAX_STALLED_EPOCH_COUNT) {
+    if (nextOffset < ackedOffset) {
+      dataLossCount += 1;
+    }
+    if (
+      stalledEpochCount >= MAX_STALLED_EPOCH_COUNT ||
+      dataLossCount >= MAX_DATA_LOSS_COUNT
+    ) {
       abortTransfer(
         new AppError('linkLost', 'chunk transfer stalled', {
           offset: nextOffset,
           stalledEpochCount,
+          dataLossCount,
         }),
       );
       return;
@@ -64,7 +75,7 @@ export const sendImage = async ({
     ackedOffset = nextOffset;
     sendOffset = nextOffset;
     hasEpochProgress = false;
-    progressDeadlineAt = Date.now() + PROGRESS_TIMEOUT_MS;
+    progressDeadlineAt = getSteadyTime() + PROGRESS_TIMEOUT_MS;
     onOffsetChange(nextOffset);
     onRetransmission();
     wakeSender();
@@ -76,20 +87,14 @@ export const sendImage = async ({
     sendOffset = Math.max(sendOffset, nextOffset);
     hasEpochProgress = true;
     stalledEpochCount = 0;
-    progressDeadlineAt = Date.now() + PROGRESS_TIMEOUT_MS;
+    progressDeadlineAt = getSteadyTime() + PROGRESS_TIMEOUT_MS;
     onOffsetChange(nextOffset);
     wakeSender();
   };
 
   const handleAck = ({epoch: ackEpoch, status, nextOffset}) => {
     if (status !== STATUS.ok && status !== STATUS.offsetMismatch) {
-      abortTransfer(
-        new AppError('deviceRefused', 'chunk refused', {
-          request: 'firmwareChunk',
-          status,
-          statusName: getStatusName(status) ?? null,
-        }),
-      );
+      abortTransfer(createRefusalError('firmwareChunk', status));
       return;
     }
     if (nextOffset > image.length) {
@@ -108,10 +113,13 @@ export const sendImage = async ({
   // One timer follows the moving deadline. A timer per acknowledgement would
   // cost two native calls for each chunk.
   const checkProgress = () => {
-    if (Date.now() >= progressDeadlineAt) {
+    if (getSteadyTime() >= progressDeadlineAt) {
       beginEpoch(ackedOffset);
     }
-    progressTimer = setTimeout(checkProgress, progressDeadlineAt - Date.now());
+    progressTimer = setTimeout(
+      checkProgress,
+      progressDeadlineAt - getSteadyTime(),
+    );
   };
 
   const canSendChunk = () => {

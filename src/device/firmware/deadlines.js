@@ -1,4 +1,12 @@
-/** @typedef {{deadlineAt: number, createError: () => Error}} Deadline */
+import {getSteadyTime} from '../../domain/steadyClock';
+
+/**
+ * @typedef {Object} Deadline
+ * @property {number} deadlineAt On the steady clock.
+ * @property {() => Error} createError
+ */
+
+export const getRemainingMs = ({deadlineAt}) => deadlineAt - getSteadyTime();
 
 /**
  * Runs `operation` unless the deadline has passed, and stops waiting for it
@@ -8,21 +16,21 @@
  * @param {Deadline} deadline
  * @param {() => Promise} operation
  */
-export const runBeforeDeadline = ({deadlineAt, createError}, operation) =>
+export const runBeforeDeadline = (deadline, operation) =>
   new Promise((resolve, reject) => {
-    const remainingMs = deadlineAt - Date.now();
+    const remainingMs = getRemainingMs(deadline);
     if (remainingMs <= 0) {
-      reject(createError());
+      reject(deadline.createError());
       return;
     }
-    const timer = setTimeout(() => reject(createError()), remainingMs);
+    const timer = setTimeout(() => reject(deadline.createError()), remainingMs);
     operation()
       .finally(() => clearTimeout(timer))
       .then(resolve, reject);
   });
 
 /** Waits for `delayMs`, or until the deadline if that comes first. */
-export const waitForRetry = (delayMs, {deadlineAt}) =>
+export const waitForRetry = (delayMs, deadline) =>
   new Promise(resolve =>
-    setTimeout(resolve, Math.min(delayMs, deadlineAt - Date.now())),
+    setTimeout(resolve, Math.min(delayMs, getRemainingMs(deadline))),
   );

@@ -1,6 +1,7 @@
 import {RECONNECT_INTERVAL_MS} from '../../domain/connection';
 import {RESUME_WINDOW_MS} from '../../domain/firmwareJob';
-import {runBeforeDeadline, waitForRetry} from './deadlines';
+import {getSteadyTime} from '../../domain/steadyClock';
+import {getRemainingMs, runBeforeDeadline, waitForRetry} from './deadlines';
 import {UpdateError} from './updateErrors';
 
 const MAX_START_COUNT = 10;
@@ -22,9 +23,9 @@ export const createLinkRecovery = ({session, reporter}) => {
 
   // The window opens when the device was last heard, not when the loss is
   // noticed: a suspended app notices it minutes later.
-  let lastHeardAt = Date.now();
-  const unsubscribe = session.on('telemetry', ({ts}) => {
-    lastHeardAt = ts;
+  let lastHeardAt = getSteadyTime();
+  const unsubscribe = session.on('telemetry', () => {
+    lastHeardAt = getSteadyTime();
   });
 
   /** @returns {Promise<Object>} Device info. */
@@ -33,11 +34,11 @@ export const createLinkRecovery = ({session, reporter}) => {
       deadlineAt: lastHeardAt + RESUME_WINDOW_MS,
       createError: createExpiryError,
     };
-    reporter.reportActivity({
-      activity: 'paused',
-      deadlineAt: deadline.deadlineAt,
-    });
-    while (Date.now() < deadline.deadlineAt) {
+    while (getRemainingMs(deadline) > 0) {
+      reporter.reportActivity({
+        activity: 'paused',
+        deadlineAt: Date.now() + getRemainingMs(deadline),
+      });
       await waitForRetry(RECONNECT_INTERVAL_MS, deadline);
       const deviceInfo = await runBeforeDeadline(
         deadline,
@@ -68,6 +69,12 @@ export const createLinkRecovery = ({session, reporter}) => {
   };
 
   const recordOffset = offset => {
+    // A device that is busy with its flash may send no telemetry. An offset
+    // that arrives after the window was queued while the app was suspended.
+    const now = getSteadyTime();
+    if (now - lastHeardAt < RESUME_WINDOW_MS) {
+      lastHeardAt = now;
+    }
     if (offset > highestOffset) {
       highestOffset = offset;
       startCount = 0;

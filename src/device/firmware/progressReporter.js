@@ -1,4 +1,5 @@
 import {createInitialProgress} from '../../domain/firmwareJob';
+import {getSteadyTime} from '../../domain/steadyClock';
 
 const REPORT_INTERVAL_MS = 200;
 const SPEED_WINDOW_MS = 5000;
@@ -30,7 +31,7 @@ export const createProgressReporter = (job, onProgress) => {
   };
 
   const emitIfDue = () => {
-    const now = Date.now();
+    const now = getSteadyTime();
     if (now - reportedAt >= REPORT_INTERVAL_MS) {
       progress.bytesPerSecond = measureSpeed(now);
       emitProgress(now);
@@ -38,7 +39,7 @@ export const createProgressReporter = (job, onProgress) => {
   };
 
   const reportActivity = changes => {
-    const now = Date.now();
+    const now = getSteadyTime();
     Object.assign(progress, {bytesPerSecond: null, deadlineAt: null}, changes);
     samples = [{at: now, byteCount: progress.storedByteCount}];
     emitProgress(now);

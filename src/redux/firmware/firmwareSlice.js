@@ -97,12 +97,14 @@ export const firmwareSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    // A validation holds for one lock and the image that it ran at that time.
+    // A validation, like a failure's "still runs", holds for one lock and the
+    // image that it ran at that time.
     builder.addCase(deviceConnected, (state, {payload: {deviceInfo}}) => {
       const {job} = state;
       const isOtherLock = job?.serial !== deviceInfo.serial;
       const isOutdated =
-        job?.phase === 'validating' &&
+        ['validating', 'failed'].includes(job?.phase) &&
+        !isResultUnknown(job) &&
         job.fromSha256 !== deviceInfo.imageSha256;
       if (isOtherLock || isOutdated) {
         state.job = null;

@@ -12,8 +12,10 @@ import {
   findInstallBlockers,
   getBootOutcome,
   getInstallKind,
+  isSameChange,
   requiresConfirmation,
 } from '../../domain/firmwareRules';
+import {getSteadyTime} from '../../domain/steadyClock';
 import {writeFirmwareJobs} from '../../storage/firmwareStorage';
 import {reconnectDevice} from '../connection/connectionThunks';
 import {
@@ -53,8 +55,8 @@ const runJob =
     let storedActivity = null;
     let storedAt = 0;
     const handleProgress = progress => {
-      const now = Date.now();
-      dispatch(progressReported({progress, reportedAt: now}));
+      dispatch(progressReported({progress, reportedAt: Date.now()}));
+      const now = getSteadyTime();
       if (
         progress.activity !== storedActivity ||
         now - storedAt >= STORE_INTERVAL_MS
@@ -114,17 +116,15 @@ export const installFirmware =
   };
 
 /**
- * Validates a failed or interrupted job's package again and installs it. With a
- * precondition or the link missing, the new job waits for Install instead.
+ * Validates a failed or interrupted job's package again and installs it. The
+ * new job waits for Install instead if a precondition or the link is missing,
+ * or if it is not the change that the user confirmed for the earlier job.
  */
 export const repeatJob = earlierJob => async (dispatch, getState) => {
   dispatch(reconnectDevice());
   if (await dispatch(reusePackage(earlierJob))) {
     const job = selectFirmwareJob(getState());
-    const isSameChange =
-      job?.serial === earlierJob.serial &&
-      job.fromSha256 === earlierJob.fromSha256;
-    if (isSameChange) {
+    if (job && isSameChange(job, earlierJob)) {
       await dispatch(installFirmware({isConfirmed: true}));
     }
   }
