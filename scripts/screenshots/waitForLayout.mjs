@@ -1,6 +1,6 @@
 /**
  * Runs in the page. Lists, sliders and the chart take their size from onLayout,
- * which needs several rendered frames; a fixed delay is too short under load.
+ * which needs several rendered frames.
  */
 export const waitForLayout = async () => {
   const FRAME_COUNT = 4;

@@ -15,8 +15,9 @@ const CardSegment = ({isFirst, isLast, children}) => (
     <Card
       isFlush
       style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
-      {!isFirst && <Divider />}
       {children}
+      {/* At the top, the previous row's overlap could cover it. */}
+      {!isLast && <Divider />}
     </Card>
   </View>
 );
