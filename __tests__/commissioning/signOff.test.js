@@ -47,6 +47,14 @@ describe('the sign-off', () => {
     ]);
   });
 
+  test('a device that was imported with its serial takes the model', async () => {
+    const {signOff, getDevice} = await passTest();
+
+    await signOff();
+
+    expect(getDevice('Robot cell').model).toBe('SL-600');
+  });
+
   test('the technician is remembered', async () => {
     const {signOff, select} = await passTest();
 
@@ -105,7 +113,7 @@ describe('the sign-off', () => {
           slots: {A: {...lock.getRunningImage(), sha256: '0'.repeat(64)}},
         }),
     ],
-  ])('a change of %s voids the test', async (_, reason, applyChange) => {
+  ])('a change of %s invalidates the test', async (_, reason, applyChange) => {
     const context = await passTest();
     await applyChange(context);
 

@@ -90,6 +90,20 @@ describe('the wizard', () => {
     expect(screen.queryByRole('button', {name: 'Continue'})).toBeNull();
   });
 
+  test('an error of the lock leads from the test to Diagnostics', async () => {
+    const {lock} = await openWizard();
+    await press('Yes, it blinks');
+    await press('Continue');
+    lock.setFault('E102');
+    await waitForText('The lock reports an error');
+
+    await press('Open Diagnostics');
+
+    expect(
+      await waitForText('Short circuit between the safety outputs'),
+    ).toBeOnTheScreen();
+  });
+
   test('Sign-off needs the name of a technician', async () => {
     await openSignOff();
     await fill('Technician', ' ');

@@ -22,7 +22,7 @@ import {findDeviceConflict} from './topology';
  */
 
 /** Strongest evidence first. */
-const MATCH_REASONS = ['sameName', 'sameAddress', 'nextInLine'];
+const MATCH_REASONS = ['sameName', 'sameAddress', 'nextDevice'];
 
 export const findDeviceBySerial = ({devices}, serial) =>
   devices.find(device => device.serial === serial);
@@ -56,7 +56,7 @@ const findMatchReason = (device, deviceConfig, nextDeviceId) => {
   ) {
     return 'sameAddress';
   }
-  return device.id === nextDeviceId ? 'nextInLine' : null;
+  return device.id === nextDeviceId ? 'nextDevice' : null;
 };
 
 const getRank = ({isModelMismatch, matchReason}) => {

@@ -45,10 +45,10 @@ const createContext = input => {
   };
 };
 
-const renderVerdict = ({projectData, openDevices, currentRecords, t}) => {
+const renderSummary = ({projectData, openDevices, currentRecords, t}) => {
   const deviceCount = projectData.devices.length;
   if (deviceCount === 0) {
-    return markup`<p class="verdict warning"><strong>${t('report.noDevices')}</strong></p>`;
+    return markup`<p class="summary warning"><strong>${t('report.noDevices')}</strong></p>`;
   }
   const isComplete = openDevices.length === 0;
   const progress = t('projects.signedOffProgress', {
@@ -58,26 +58,26 @@ const renderVerdict = ({projectData, openDevices, currentRecords, t}) => {
   const summary = isComplete
     ? t('report.complete')
     : t('report.incomplete', {count: openDevices.length});
-  return markup`<p class="verdict ${isComplete ? 'ok' : 'warning'}"><strong>${progress}</strong><span>${summary}</span></p>`;
+  return markup`<p class="summary ${isComplete ? 'ok' : 'warning'}"><strong>${progress}</strong><span>${summary}</span></p>`;
 };
 
-const renderFacts = context => {
+const renderDetails = context => {
   const {projectData, currentRecords, createdAt, formatters, t} = context;
   const technicians = new Set(currentRecords.map(record => record.technician));
-  const facts = [
+  const details = [
     [t('report.createdAt'), formatters.formatDateTime(createdAt)],
     [t('report.timeZone'), Intl.DateTimeFormat().resolvedOptions().timeZone],
     [t('report.createdWith'), `${t('appName')} ${APP_VERSION}`],
     [t('report.technicians'), [...technicians].join('; ')],
     [t('report.notes'), projectData.project.notes],
   ];
-  return markup`<dl>${facts
+  return markup`<dl>${details
     .filter(([, value]) => value)
     .map(([label, value]) => markup`<dt>${label}</dt><dd>${value}</dd>`)}</dl>`;
 };
 
-const renderClosing = ({t}) => markup`
-<section class="closing">
+const renderScope = ({t}) => markup`
+<section class="scope">
 <h2>${t('report.scope.title')}</h2>
 <p>${t('report.scope.text')}</p>
 <div class="signatures">${['handedOverBy', 'acceptedBy'].map(
@@ -114,11 +114,11 @@ ${renderStylesheet(`${title} · ${formatters.formatDateTime(createdAt)}`)}
 </head>
 <body>
 <header><p class="kind">${t('report.title')}</p><h1>${name}</h1><p class="site">${site}</p></header>
-${renderVerdict(context)}
-${renderFacts(context)}
+${renderSummary(context)}
+${renderDetails(context)}
 ${deviceSections}
 ${renderRecords(context)}
-${renderClosing(context)}
+${renderScope(context)}
 </body>
 </html>
 `.source;

@@ -235,7 +235,7 @@ export const scenes = {
     await callLock('setConfig', {autoRelock: true});
     await app.press('Sign off');
     await app.waitForText('Write the planned settings');
-    await capture('test-voided');
+    await capture('test-invalidated');
     await app.press('Write');
     await app.waitForText('Written and verified');
     await app.press('Continue');

@@ -19,9 +19,9 @@ small { display: block; color: #55636F; font-size: 8pt; font-weight: 400; }
 .kind { margin-bottom: 3pt; color: #55636F; font-weight: 700; letter-spacing: 1pt; text-transform: uppercase; }
 .site { margin-top: 2pt; font-size: 12pt; }
 .intro { margin-bottom: 4pt; color: #55636F; font-size: 8.5pt; break-after: avoid; }
-.verdict { margin: 12pt 0 10pt; padding: 8pt 12pt; border: 1pt solid; border-left-width: 5pt; border-radius: 3pt; }
-.verdict strong { display: block; font-size: 14pt; }
-.verdict span { color: #13202B; }
+.summary { margin: 12pt 0 10pt; padding: 8pt 12pt; border: 1pt solid; border-left-width: 5pt; border-radius: 3pt; }
+.summary strong { display: block; font-size: 14pt; }
+.summary span { color: #13202B; }
 .ok { color: #11703C; }
 .warning { color: #855400; }
 .fault { color: #B42020; }
@@ -33,7 +33,7 @@ th, td { padding: 3.5pt 7pt 3.5pt 0; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid #12344D; color: #55636F; font-size: 7.5pt; vertical-align: bottom; }
 tbody { border-bottom: 0.5pt solid #C5CED6; break-inside: avoid; }
 .detail { padding-top: 0; color: #55636F; }
-.closing { break-inside: avoid; }
+.scope { break-inside: avoid; }
 .signatures { display: grid; grid-template-columns: 1fr 1fr; gap: 24pt; margin-top: 48pt; }
 .signatures p { padding-top: 3pt; border-top: 0.75pt solid #13202B; }
 @media screen {

@@ -47,7 +47,7 @@ const initialState = {
   wizard: INITIAL_WIZARD,
 };
 
-const voidTest = (state, restartReason) => {
+const invalidateTest = (state, restartReason) => {
   state.wizard = {...INITIAL_WIZARD, step: 'apply', restartReason};
 };
 
@@ -95,8 +95,8 @@ export const commissioningSlice = createSlice({
         testedLock,
       };
     },
-    testVoided: (state, {payload: restartReason}) => {
-      voidTest(state, restartReason);
+    testInvalidated: (state, {payload: restartReason}) => {
+      invalidateTest(state, restartReason);
     },
     signingStarted: ({wizard}) => {
       wizard.isSigning = true;
@@ -130,7 +130,7 @@ export const commissioningSlice = createSlice({
           testedLock &&
           findDifferingFields(testedLock.deviceConfig, deviceConfig).length > 0
         ) {
-          voidTest(state, 'settingsChanged');
+          invalidateTest(state, 'settingsChanged');
         }
       })
       .addCase(deviceInfoRead, (state, {payload: deviceInfo}) => {
@@ -140,7 +140,7 @@ export const commissioningSlice = createSlice({
           (testedInfo.imageSha256 !== deviceInfo.imageSha256 ||
             testedInfo.firmwareVersion !== deviceInfo.firmwareVersion)
         ) {
-          voidTest(state, 'firmwareChanged');
+          invalidateTest(state, 'firmwareChanged');
         }
       })
       .addCase(sessionEnded, ({nextDeviceId}) => ({
@@ -168,7 +168,7 @@ export const {
   wizardClosed,
   wizardStepOpened,
   testStarted,
-  testVoided,
+  testInvalidated,
   signingStarted,
   signingEnded,
   deviceSignedOff,

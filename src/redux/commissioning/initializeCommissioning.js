@@ -31,7 +31,7 @@ const LISTENERS = [
     actionCreator: deviceConfigRead,
     effect: (_action, {dispatch}) => dispatch(refreshSyncStates()),
   },
-  // The app can be closed before the read-back, so the doubt is stored first.
+  // The app can be closed before the read-back, so `unsynced` is stored first.
   {
     matcher: isAnyOf(deviceWriteStarted, deviceWriteFailed),
     effect: ({payload: {serial, target}}, {dispatch}) => {

@@ -5,7 +5,11 @@ import {pickConfig} from '../../domain/deviceConfig';
 import {deriveDeviceStatuses} from '../../domain/deviceStatus';
 import {getTestResults} from '../../domain/functionalTest';
 import {deriveSyncState} from '../../domain/linking';
-import {addRecord, updateDevice} from '../../domain/projectEdits';
+import {
+  addRecord,
+  getLinkFields,
+  updateDevice,
+} from '../../domain/projectEdits';
 import {isIncompleteNetwork} from '../../domain/topology';
 import {selectLiveTelemetry} from '../connection/telemetrySlice';
 import {selectKnownDevices} from '../projects/knownDevicesSlice';
@@ -21,7 +25,7 @@ import {
   signingEnded,
   signingStarted,
   testStarted,
-  testVoided,
+  testInvalidated,
   wizardStepOpened,
 } from './commissioningSlice';
 
@@ -34,7 +38,7 @@ export const startTest = () => (dispatch, getState) =>
     }),
   );
 
-/** Keeps a passed test, so that a stray press on Back does not cost it. */
+/** Keeps a passed test, so that an accidental press on Back does not discard it. */
 export const openTestStep = () => (dispatch, getState) =>
   dispatch(
     selectHasTestPassed(getState()) ? wizardStepOpened('test') : startTest(),
@@ -65,6 +69,7 @@ const storeRecord = fields => async (dispatch, getState) => {
   }
   const signed = addRecord(
     updateDevice(projectData, device.id, {
+      ...getLinkFields(selectConnectedLock(getState()).deviceInfo),
       testFailedAt: null,
       firmwareChangedAt: null,
     }),
@@ -95,7 +100,7 @@ export const signOffDevice =
     }
     dispatch(signingStarted());
     try {
-      // The slice voids the test when either read shows a change.
+      // The slice invalidates the test when either read shows a change.
       await session.request('readDeviceInfo');
       await session.request('readConfig');
       if (!selectHasTestPassed(getState())) {
@@ -106,7 +111,7 @@ export const signOffDevice =
       if (deriveSyncState(device, lock) === 'synced') {
         await dispatch(storeRecord(fields));
       } else {
-        dispatch(testVoided('settingsChanged'));
+        dispatch(testInvalidated('settingsChanged'));
       }
       return null;
     } catch (error) {

@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import LinkGate from '../linking/LinkGate';
+import RequireLink from '../linking/RequireLink';
 import Comparison from './Comparison';
 
 const CompareScreen = () => {
   const {t} = useTranslation();
 
-  return <LinkGate title={t('compare.title')} LinkedScreen={Comparison} />;
+  return <RequireLink title={t('compare.title')} LinkedScreen={Comparison} />;
 };
 
 export default CompareScreen;

@@ -20,7 +20,7 @@ const RecordScreen = ({route}) => {
   const {projectId, recordId} = route.params;
   const {projectName, records, currentRecords} = useProjectRecords(projectId);
   const record = records.find(({id}) => id === recordId);
-  const facts = [
+  const details = [
     [t('records.technician'), record.technician],
     [t('records.signedAt'), formatDateTime(record.signedAt)],
     [t('fields.serial'), record.serial],
@@ -46,7 +46,7 @@ const RecordScreen = ({route}) => {
         />
       )}
       <ListCard>
-        {facts.map(([label, value]) => (
+        {details.map(([label, value]) => (
           <ValueRow key={label} label={label} value={value} />
         ))}
       </ListCard>

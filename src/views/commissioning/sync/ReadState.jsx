@@ -7,7 +7,7 @@ import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
 
 /**
- * Takes the place of the lock's settings until they have been read.
+ * Shown instead of the lock's settings while there is no current read.
  *
  * @param {Object} props.request From `useInitialRequest`.
  */

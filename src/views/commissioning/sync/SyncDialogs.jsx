@@ -5,33 +5,33 @@ import MasterDialog from '../linking/MasterDialog';
 
 /** @param {Object} props.sync From `useSync`. */
 const SyncDialogs = ({sync}) => {
-  const {link, lock, pendingSync, answerQuestion, cancelSync} = sync;
-  const question = pendingSync?.questions[0];
+  const {link, lock, pendingSync, confirmSync, cancelSync} = sync;
+  const confirmation = pendingSync?.confirmations[0];
 
   return (
     <>
-      {question === 'demoteMaster' && (
+      {confirmation === 'demoteMaster' && (
         <DemoteMasterDialog
           masterName={link.device.name}
           slaveCount={pendingSync.plan.detachedSlaveCount}
-          onConfirm={answerQuestion}
+          onConfirm={confirmSync}
           onCancel={cancelSync}
         />
       )}
-      {question === 'master' && (
+      {confirmation === 'master' && (
         <MasterDialog
           devices={link.projectData.devices}
           deviceId={link.device.id}
           nodeAddress={pendingSync.plan.config.nodeAddress}
-          onChoose={master => answerQuestion({master})}
+          onChoose={master => confirmSync({master})}
           onClose={cancelSync}
         />
       )}
-      {question === 'criticalChange' && (
+      {confirmation === 'criticalChange' && (
         <CriticalChangeDialog
           currentConfig={lock.deviceConfig}
           nextConfig={pendingSync.plan.config}
-          onConfirm={answerQuestion}
+          onConfirm={confirmSync}
           onCancel={cancelSync}
         />
       )}

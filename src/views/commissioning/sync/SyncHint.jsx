@@ -26,7 +26,7 @@ const SyncHint = ({plan: {problem, requiresWrite}}) => {
       <FooterHint
         icon="bluetooth-disabled"
         tone="neutral"
-        text={t('compare.requiresLink')}
+        text={t('compare.requiresConnection')}
       />
     );
   }

@@ -5,7 +5,7 @@ import {planSync} from '../../../domain/configSync';
 import {findCriticalChanges} from '../../../domain/writeRules';
 import {applySync} from '../../../redux/commissioning/syncThunks';
 
-const listQuestions = (plan, deviceConfig) =>
+const listConfirmations = (plan, deviceConfig) =>
   [
     plan.detachedSlaveCount > 0 && 'demoteMaster',
     plan.requiresMaster && 'master',
@@ -14,7 +14,7 @@ const listQuestions = (plan, deviceConfig) =>
   ].filter(Boolean);
 
 /**
- * Takes a sync through its confirmations (draw them with SyncDialogs) to its
+ * Takes a sync through its confirmations (render them with SyncDialogs) to its
  * result. The returned `link` and `lock` stay as the user saw them until then.
  * Pass `scrollRef` to the screen, which shows a failure at its top.
  */
@@ -32,7 +32,7 @@ export const useSync = (link, lock) => {
 
   const advanceSync = async nextSync => {
     setPendingSync(nextSync);
-    if (nextSync.questions.length > 0) {
+    if (nextSync.confirmations.length > 0) {
       return;
     }
     setResult(null);
@@ -48,8 +48,8 @@ export const useSync = (link, lock) => {
 
   const startSync = choices => {
     const plan = planSync(link.projectData, link.device.id, lock, choices);
-    const questions = listQuestions(plan, lock.deviceConfig);
-    advanceSync({link, lock, choices, plan, questions, master: null});
+    const confirmations = listConfirmations(plan, lock.deviceConfig);
+    advanceSync({link, lock, choices, plan, confirmations, master: null});
   };
 
   // A later read that matches the project settles a failed write.
@@ -60,16 +60,16 @@ export const useSync = (link, lock) => {
     link: pendingSync?.link ?? link,
     lock: pendingSync?.lock ?? lock,
     pendingSync,
-    isBusy: pendingSync?.questions.length === 0,
+    isBusy: pendingSync?.confirmations.length === 0,
     applied: result?.status === 'applied' ? result : null,
     failure: result?.error && !isSettled ? result : null,
     scrollRef,
     startSync,
-    answerQuestion: answer =>
+    confirmSync: answer =>
       advanceSync({
         ...pendingSync,
         ...answer,
-        questions: pendingSync.questions.slice(1),
+        confirmations: pendingSync.confirmations.slice(1),
       }),
     cancelSync: () => setPendingSync(null),
   };

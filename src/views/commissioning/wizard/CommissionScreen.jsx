@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 
-import LinkGate from '../linking/LinkGate';
+import RequireLink from '../linking/RequireLink';
 import Wizard from './Wizard';
 
 const CommissionScreen = () => {
   const {t} = useTranslation();
 
-  return <LinkGate title={t('wizard.title')} LinkedScreen={Wizard} />;
+  return <RequireLink title={t('wizard.title')} LinkedScreen={Wizard} />;
 };
 
 export default CommissionScreen;

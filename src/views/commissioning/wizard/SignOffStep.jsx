@@ -33,7 +33,7 @@ const SignOffStep = ({form: {control, handleSubmit}, lock}) => {
           <FooterHint
             icon="bluetooth-disabled"
             tone="neutral"
-            text={t('compare.requiresLink')}
+            text={t('compare.requiresConnection')}
           />
         )
       }

@@ -18,7 +18,7 @@ import ProjectChoice from './ProjectChoice';
  * @param {ComponentType} props.LinkedScreen Gets `link`, `lock` and
  *   `onChangeLink`, and is mounted anew for another device.
  */
-const LinkGate = ({title, LinkedScreen}) => {
+const RequireLink = ({title, LinkedScreen}) => {
   const lock = useSelector(selectConnectedLock);
   const links = useSelector(selectLinks);
   const link = useSelector(selectActiveLink);
@@ -51,4 +51,4 @@ const LinkGate = ({title, LinkedScreen}) => {
   );
 };
 
-export default LinkGate;
+export default RequireLink;
