@@ -37,6 +37,13 @@ const SCREEN_OPTIONS = {
   gestureResponseDistance: 24,
 };
 
+// Hiding the Project Editor can collapse its list, which then renders every
+// device and loses its scroll offset.
+const OPTIONS_BY_ROUTE = {
+  PlannedConfigure: {detachPreviousScreen: false},
+  PlannedNetwork: {detachPreviousScreen: false},
+};
+
 const APP_BANNERS = (
   <>
     <FirmwareJobBanner />
@@ -52,7 +59,12 @@ const AppNavigator = () => {
       <AppBannersContext value={APP_BANNERS}>
         <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
           {Object.entries(SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={component}
+              options={OPTIONS_BY_ROUTE[name]}
+            />
           ))}
         </Stack.Navigator>
       </AppBannersContext>

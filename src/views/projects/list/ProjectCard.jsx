@@ -60,7 +60,7 @@ const ProjectCard = ({projectData, onPress, onMenuPress}) => {
           share={deviceCount === 0 ? 0 : signedOffCount / deviceCount}
         />
         <View style={styles.details}>
-          <AppText variant="secondary" tone="neutral">
+          <AppText variant="secondary" tone="neutral" style={styles.summary}>
             {summary}
           </AppText>
           <AppText variant="secondary" tone="neutral">
@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  summary: {maxWidth: '100%'},
   menu: {position: 'absolute', top: spacing.md, right: spacing.xs},
 });
 
