@@ -119,6 +119,14 @@ describe('telemetry', () => {
     expect(session.getFreshTelemetry()).toBeNull();
   });
 
+  test('a sample from before the clock was set back is not fresh', async () => {
+    const {session} = await connectTestSession();
+
+    jest.setSystemTime(Date.now() - 60000);
+
+    expect(session.getFreshTelemetry()).toBeNull();
+  });
+
   test('returning from the background shows no sample from before', async () => {
     const {adapters, select} = await connectTestStore();
     adapters.appState.setActive(false);

@@ -247,3 +247,14 @@ describe('the PIN dialog', () => {
     expect(screen.getByLabelText('Device PIN')).toHaveDisplayValue('');
   });
 });
+
+test('a scan that has to wait for the limit on starts says so', async () => {
+  await openScan();
+
+  for (let startCount = 1; startCount <= 5; startCount += 1) {
+    await press('Go back');
+    await press('Connect device');
+  }
+
+  expect(await waitForText(/continues by itself/)).toBeOnTheScreen();
+});

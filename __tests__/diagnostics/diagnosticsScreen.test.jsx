@@ -56,6 +56,12 @@ describe('Active', () => {
     expect(screen.getByText('Gate did not lock')).toBeVisible();
   });
 
+  test('a refused read explains the status of the lock', async () => {
+    await openDiagnostics('Active', refuseEventReads);
+
+    expect(screen.getByText(/a fault in its memory/)).toBeVisible();
+  });
+
   test('a failed read can be repeated', async () => {
     const {lock} = await openDiagnostics('Active', refuseEventReads);
     lock.setBehavior({forcedStatuses: {}});

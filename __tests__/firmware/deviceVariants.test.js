@@ -82,3 +82,11 @@ describe('a lock that someone else updated meanwhile', () => {
     expect(app.getJob().phase).toBe('validating');
   });
 });
+
+test('an Authentication read that hangs on a reconnect is tried again', async () => {
+  const app = await setUpUpdate();
+  app.site.phone.interceptCalls({name: 'read', action: 'hang', count: 1});
+  app.lock.dropLinkAtPercent(40, 0);
+
+  expect((await app.update()).phase).toBe('done');
+});

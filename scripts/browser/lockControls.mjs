@@ -11,6 +11,9 @@ export const createLockCaller =
       {serial, method, args},
     );
 
+export const updatePhone = (app, changes) =>
+  app.evaluatePreview(({site}, values) => site.phone.update(values), changes);
+
 /** Scrolls the list labelled `label` until `isDone()` resolves true. */
 export const scrollListUntil = async (app, label, isDone) => {
   const deadline = Date.now() + SCROLL_TIMEOUT_MS;

@@ -27,7 +27,7 @@ export const createTelemetryTracker = ({onSample, onExpired}) => {
     if (lastArrivalTime === null) {
       return false;
     }
-    const intervalMs = sample.ts - lastArrivalTime;
+    const intervalMs = Math.abs(sample.ts - lastArrivalTime);
     return (
       intervalMs > TELEMETRY_TIMEOUT_MS ||
       (latestSample === null && intervalMs < MIN_LIVE_INTERVAL_MS)

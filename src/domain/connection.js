@@ -5,7 +5,8 @@ export const MAX_RECONNECT_ATTEMPT_COUNT = 3;
 export const RECONNECT_INTERVAL_MS = 2000;
 
 const PIN_ERROR_CODES = ['pinRequired', 'wrongPin', 'pinLockout'];
-const PAIRING_ERROR_CODES = ['bondLost', 'pairingRefused', 'pairingTimeout'];
+// `pairingTimeout` is absent: on a bonded reconnect it is a read that hung.
+const PAIRING_ERROR_CODES = ['bondLost', 'pairingRefused'];
 
 /** A PIN is a string, so leading zeros count. */
 export const isValidPin = pin => /^[0-9]{4,8}$/.test(pin);

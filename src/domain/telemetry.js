@@ -14,5 +14,6 @@
 export const TELEMETRY_TIMEOUT_MS = 1000;
 export const MAX_SAMPLE_COUNT = 600;
 
+/** A sample from the future predates a clock change, so its age is unknown. */
 export const isSampleFresh = (sample, now) =>
-  now - sample.ts < TELEMETRY_TIMEOUT_MS;
+  Math.abs(now - sample.ts) < TELEMETRY_TIMEOUT_MS;

@@ -65,7 +65,7 @@ const createBytesCodec = byteCount => ({
   },
 });
 
-export const mapCodec = (codec, {decode, encode}) => ({
+const mapCodec = (codec, {decode, encode}) => ({
   read: reader => decode(codec.read(reader)),
   write: (output, value) => codec.write(output, encode(value)),
 });

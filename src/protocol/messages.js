@@ -25,7 +25,7 @@ const FRAME_NAMES = new Map(
 export const getFrameName = type => FRAME_NAMES.get(type);
 
 /** @returns {string|undefined} The key of `status` in STATUS. */
-export const getStatusName = status =>
+const getStatusName = status =>
   Object.keys(STATUS).find(name => STATUS[name] === status);
 
 /** @param {string} request The name of the frame that the device refused. */

@@ -1,13 +1,6 @@
+import {createLockCaller, updatePhone} from '../../browser/lockControls.mjs';
+
 const SERIAL = 'SL240101';
-
-const updatePhone = (app, changes) =>
-  app.evaluatePreview(({site}, value) => site.phone.update(value), changes);
-
-const callLock = (app, method, argument) =>
-  app.evaluatePreview(
-    ({site}, [serial, name, value]) => site.getLock(serial)[name](value),
-    [SERIAL, method, argument],
-  );
 
 const submitPin = async (app, pin) => {
   await app.fill('Device PIN', pin);
@@ -54,19 +47,15 @@ export const scenes = {
     await capture('list-linked');
   },
 
-  duringUpdate: async (app, capture) => {
-    await app.connect(SERIAL);
-    await app.evaluatePreview(({store}) =>
-      store.dispatch((_dispatch, _getState, {session}) =>
-        session.beginUpdate(),
-      ),
-    );
-    await capture('updating');
-    await callLock(app, 'dropLink');
-    await capture('update-reconnecting');
-    await app.press('Go back');
-    await app.waitForText('An update is running');
-    await capture('scan-during-update');
+  delayedScan: async (app, capture) => {
+    for (let startCount = 0; startCount < 5; startCount += 1) {
+      await app.press('Connect device');
+      await app.waitForText('Searching for locks…');
+      await app.press('Go back');
+    }
+    await app.press('Connect device');
+    await app.waitForText(/continues by itself/);
+    await capture('delayed');
   },
 
   scanFailures: async (app, capture) => {
@@ -98,7 +87,8 @@ export const scenes = {
   },
 
   connectFailures: async (app, capture) => {
-    await callLock(app, 'setBehavior', {pairingDurationMs: 60000});
+    const callLock = createLockCaller(app, SERIAL);
+    await callLock('setBehavior', {pairingDurationMs: 60000});
     await app.press('Connect device');
     await app.press(new RegExp(SERIAL));
     await submitPin(app, '9999');
@@ -106,14 +96,14 @@ export const scenes = {
     await capture('pairing');
     await app.advanceTime(30000);
     await app.waitForText('Pairing was not confirmed');
-    await callLock(app, 'setBehavior', {
+    await callLock('setBehavior', {
       pairingDurationMs: 0,
       pairing: 'refused',
     });
     await app.press('Try again');
     await app.waitForText('Pairing was refused');
     await capture('pairing-refused');
-    await callLock(app, 'setInRange', false);
+    await callLock('setInRange', false);
     await app.press('Try again');
     await app.advanceTime(10000);
     await app.waitForText('Could not connect');
@@ -121,17 +111,18 @@ export const scenes = {
   },
 
   banner: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await app.connect(SERIAL);
-    await callLock(app, 'setBehavior', {isTelemetryPaused: true});
+    await callLock('setBehavior', {isTelemetryPaused: true});
     await app.waitForText('Connected · no live data');
     await capture('no-data');
-    await callLock(app, 'setBehavior', {
+    await callLock('setBehavior', {
       isTelemetryPaused: false,
       corruptEveryNthTelemetry: 4,
     });
     await app.waitForText(/^Weak link/);
     await capture('weak-link');
-    await callLock(app, 'setInRange', false);
+    await callLock('setInRange', false);
     await app.waitForText('Reconnecting 1 of 3');
     await capture('reconnecting');
     await app.advanceTime(36000);
@@ -143,12 +134,13 @@ export const scenes = {
   },
 
   reconnectDialogs: async (app, capture) => {
+    const callLock = createLockCaller(app, SERIAL);
     await app.connect(SERIAL);
-    await callLock(app, 'update', {pin: '5555'});
-    await callLock(app, 'dropLink');
+    await callLock('update', {pin: '5555'});
+    await callLock('dropLink');
     await app.waitForText('Enter device PIN');
     await capture('pin-again');
-    await callLock(app, 'setBehavior', {pairing: 'bondLost'});
+    await callLock('setBehavior', {pairing: 'bondLost'});
     await submitPin(app, '5555');
     await app.waitForText('The lock needs pairing again');
     await capture('bond-lost');

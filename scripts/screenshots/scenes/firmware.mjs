@@ -1,12 +1,9 @@
-import {createLockCaller} from '../../browser/lockControls.mjs';
+import {createLockCaller, updatePhone} from '../../browser/lockControls.mjs';
 
 const SERIAL = 'SL240150';
 const VALID_FILE = 'sl600-2.4.0.zip';
 const JOB_TIMEOUT = {timeout: 180000};
 const MINUTE_MS = 60000;
-
-const updatePhone = (app, changes) =>
-  app.evaluatePreview(({site}, values) => site.phone.update(values), changes);
 
 const reloadApp = async app => {
   await app.page.reload();
@@ -107,6 +104,9 @@ export const scenes = {
     await capture('paused');
     await app.press('Go back');
     await capture('banner');
+    await app.press('Go back');
+    await app.waitForText('An update is running');
+    await capture('scan-during-update');
     await app.press('Show');
     await callLock('setInRange', true);
     await app.waitForText(/^Resumed from/);
@@ -126,6 +126,7 @@ export const scenes = {
     await app.waitForText('Firmware updated', JOB_TIMEOUT);
     await capture('done');
     await app.press('Done');
+    await app.connectFromScan(SERIAL);
     await app.press('Update');
     await app.press(`Use ${VALID_FILE}`);
     await app.waitForText('Already installed');

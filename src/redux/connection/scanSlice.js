@@ -10,6 +10,8 @@ const initialState = {
   /** @type {import('../../domain/scanResults').ScanResult[]} */
   results: [],
   hasTimedOut: false,
+  /** A scan is requested, and the link waits for the limit on scan starts. */
+  isDelayed: false,
   error: null,
 };
 
@@ -25,6 +27,7 @@ export const scanSlice = createSlice({
     },
     scanStarted: (state, {payload: now}) => {
       state.startedAt = now;
+      state.isDelayed = false;
       state.hasTimedOut = false;
       state.error = null;
     },
@@ -36,7 +39,8 @@ export const scanSlice = createSlice({
       state.results = [];
     },
     scanResultsReceived: (state, {payload: {results, now}}) => {
-      if (state.startedAt === null) {
+      state.isDelayed = state.startedAt === null;
+      if (state.isDelayed) {
         return;
       }
       state.results = mergeScanResults(original(state).results, {
@@ -49,6 +53,7 @@ export const scanSlice = createSlice({
     scanResultsCleared: state => {
       state.results = [];
       state.hasTimedOut = false;
+      state.isDelayed = false;
     },
   },
 });
@@ -67,4 +72,5 @@ export const selectBluetoothPermission = state => state.scan.permission;
 export const selectIsScanning = state => state.scan.startedAt !== null;
 export const selectScanResults = state => state.scan.results;
 export const selectHasScanTimedOut = state => state.scan.hasTimedOut;
+export const selectIsScanDelayed = state => state.scan.isDelayed;
 export const selectScanError = state => state.scan.error;

@@ -6,12 +6,12 @@ import {selectIsLinkUp} from '../../redux/connection/connectionSlice';
 import {repeatJob} from '../../redux/firmware/jobThunks';
 import Button from '../components/Button';
 import Card from '../components/Card';
+import FooterHint from '../components/FooterHint';
 import Hero from '../components/Hero';
 import {useFormatters} from '../hooks/useFormatters';
 import {useNow} from '../hooks/useNow';
 import ConnectButton from './ConnectButton';
 import DiscardButton from './DiscardButton';
-import FooterNote from './FooterNote';
 import StepList from './StepList';
 import UpdateFrame from './UpdateFrame';
 
@@ -27,7 +27,7 @@ const InterruptedView = ({job}) => {
 
   const footer = isLinkUp ? (
     <>
-      <FooterNote text={t('firmware.restartWarning')} />
+      <FooterHint text={t('firmware.restartWarning')} />
       <Button
         label={
           canResume

@@ -14,9 +14,9 @@ import {installFirmware} from '../../redux/firmware/jobThunks';
 import Button from '../components/Button';
 import ButtonRow from '../components/ButtonRow';
 import ConfirmDialog from '../components/ConfirmDialog';
+import FooterHint from '../components/FooterHint';
 import Notice from '../components/Notice';
 import SectionHeader from '../components/SectionHeader';
-import FooterNote from './FooterNote';
 import PackageCard from './PackageCard';
 import PreconditionList from './PreconditionList';
 import StorageNotice from './StorageNotice';
@@ -47,14 +47,14 @@ const ReadyView = ({job}) => {
   const footer = (
     <>
       {isBlocked ? (
-        <FooterNote
+        <FooterHint
           tone="warning"
           text={t(`firmware.blockers.${blockers[0]}.reason`, {
             voltageV: MIN_UPDATE_VOLTAGE_V,
           })}
         />
       ) : (
-        <FooterNote text={t('firmware.restartWarning')} />
+        <FooterHint text={t('firmware.restartWarning')} />
       )}
       <ButtonRow>
         <Button

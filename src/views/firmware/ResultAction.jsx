@@ -8,8 +8,8 @@ import {selectIsLinkUp} from '../../redux/connection/connectionSlice';
 import {checkResult, repeatJob} from '../../redux/firmware/jobThunks';
 import {choosePackage} from '../../redux/firmware/packageThunks';
 import Button from '../components/Button';
+import FooterHint from '../components/FooterHint';
 import ConnectButton from './ConnectButton';
-import FooterNote from './FooterNote';
 
 /** The main step that follows from a job's result. */
 const ResultAction = ({job}) => {
@@ -34,7 +34,7 @@ const ResultAction = ({job}) => {
   }
   return canRetryJob(job) ? (
     <>
-      <FooterNote text={t('firmware.restartWarning')} />
+      <FooterHint text={t('firmware.restartWarning')} />
       <Button
         icon="refresh"
         label={t('actions.retry')}

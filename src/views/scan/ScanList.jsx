@@ -7,11 +7,13 @@ import {selectScanResults} from '../../redux/connection/scanSlice';
 import AppText from '../components/AppText';
 import ListCard from '../components/ListCard';
 import SectionHeader from '../components/SectionHeader';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import ScanRow from './ScanRow';
 
 const ScanList = ({onSelect}) => {
   const {t} = useTranslation();
   const results = useSelector(selectScanResults);
+  useAnnouncement(t('scan.nearby'));
 
   return (
     <>

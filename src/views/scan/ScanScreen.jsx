@@ -9,6 +9,7 @@ import {
 } from '../../redux/connection/connectionSlice';
 import {
   scanResultsCleared,
+  selectIsScanDelayed,
   selectIsScanning,
 } from '../../redux/connection/scanSlice';
 import {startScan} from '../../redux/connection/scanThunks';
@@ -29,6 +30,7 @@ const ScanScreen = ({navigation}) => {
   const isFocused = useIsFocused();
   const {view, error} = useSelector(selectScanState);
   const isScanning = useSelector(selectIsScanning);
+  const isDelayed = useSelector(selectIsScanDelayed);
   const prompt = useSelector(selectPrompt);
   const [retryCount, setRetryCount] = useState(0);
   // Scan starts are limited, so opening the dialog alone does not stop the scan.
@@ -78,8 +80,16 @@ const ScanScreen = ({navigation}) => {
         );
       case 'empty':
         return <NoDevicesFound />;
+      case 'searching':
+        return (
+          <LoadingState
+            label={t(
+              isDelayed ? 'scan.loading.delayed' : 'scan.loading.searching',
+            )}
+          />
+        );
       default:
-        return <LoadingState label={t(`scan.loading.${view}`)} />;
+        return <LoadingState label={t('scan.loading.pending')} />;
     }
   };
 
