@@ -3,6 +3,7 @@ import {initializeConnection} from './connection/initializeConnection';
 import {initializeDeviceWrite} from './deviceWrite/initializeDeviceWrite';
 import {initializeDiagnostics} from './diagnostics/initializeDiagnostics';
 import {initializeFirmware} from './firmware/initializeFirmware';
+import {initializeKeepAwake} from './initializeKeepAwake';
 import {initializeProjects} from './projects/initializeProjects';
 import {initializeSettings} from './settings/settingsThunks';
 import {
@@ -29,6 +30,7 @@ export const startApp = () => async (dispatch, getState) => {
     dispatch(initializeFirmware()),
     dispatch(initializeDiagnostics()),
     dispatch(initializeCommissioning()),
+    dispatch(initializeKeepAwake()),
   ]);
   dispatch(startupCompleted());
 };

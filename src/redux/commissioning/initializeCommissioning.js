@@ -11,11 +11,7 @@ import {
   knownDeviceSeen,
   selectKnownDevices,
 } from '../projects/knownDevicesSlice';
-import {
-  selectPassedStepCount,
-  selectTest,
-  selectWizardStep,
-} from './commissioningSlice';
+import {selectPassedStepCount, selectTest} from './commissioningSlice';
 import {
   markFirmwareChanged,
   markTestFailed,
@@ -23,7 +19,6 @@ import {
   refreshSyncStates,
 } from './observationThunks';
 
-const selectIsTesting = state => selectWizardStep(state) === 'test';
 const selectHasTestFailed = state => selectTest(state)?.hasFailed === true;
 
 const LISTENERS = [
@@ -74,14 +69,6 @@ const LISTENERS = [
     predicate: (_action, state, previousState) =>
       selectPassedStepCount(state) > selectPassedStepCount(previousState),
     effect: (_action, {extra: {vibration}}) => vibration.vibrate(),
-  },
-  {
-    predicate: (_action, state, previousState) =>
-      selectIsTesting(state) !== selectIsTesting(previousState),
-    effect: (_action, {getState, extra: {keepAwake}}) =>
-      selectIsTesting(getState())
-        ? keepAwake.activate()
-        : keepAwake.deactivate(),
   },
 ];
 

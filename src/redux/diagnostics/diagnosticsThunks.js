@@ -125,7 +125,7 @@ const createHistoryFile = (events, state) => {
 /** Reads the whole log, whatever is loaded or filtered, and shares it as CSV. */
 export const exportHistory =
   () =>
-  async (dispatch, getState, {keepAwake, session, share}) => {
+  async (dispatch, getState, {session, share}) => {
     if (selectHistoryExport(getState()).readId !== null) {
       return;
     }
@@ -138,11 +138,9 @@ export const exportHistory =
           dispatch(exportProgressed(eventCount));
         };
         reportProgress(0);
-        // A long log takes minutes, and a sleeping phone suspends the read.
-        keepAwake.activate();
         const events = await readAllEvents(session, {
           onProgress: reportProgress,
-        }).finally(keepAwake.deactivate);
+        });
         const isShared = await share.shareTextFile(
           createHistoryFile(events, getState()),
         );

@@ -51,7 +51,7 @@ const storeJobs =
 /** Mirrors `runUpdater` in the store and in storage until the job has ended. */
 const runJob =
   (job, runUpdater) =>
-  async (dispatch, _, {keepAwake, vibration}) => {
+  async (dispatch, _, {vibration}) => {
     let storedActivity = null;
     let storedAt = 0;
     const handleProgress = progress => {
@@ -69,13 +69,11 @@ const runJob =
 
     dispatch(jobStarted(job));
     try {
-      keepAwake.activate();
       const {firmwareVersion} = await runUpdater(job, handleProgress);
       dispatch(jobCompleted(firmwareVersion));
     } catch (error) {
       dispatch(jobFailed(serializeError(error)));
     }
-    keepAwake.deactivate();
     vibration.vibrate();
     await dispatch(storeJobs());
   };
