@@ -1,23 +1,21 @@
 import assert from 'node:assert/strict';
 
-import {operateGate} from '../scripts/browser/commissioningDriver.mjs';
+import {createLockCaller} from '../scripts/browser/previewControls.mjs';
+import {
+  FACTORY_NEW_SERIAL,
+  FIRST_SLAVE_SERIAL,
+  MASTER_SERIAL,
+  SECOND_SLAVE_SERIAL,
+} from '../scripts/browser/sampleSerials.mjs';
+import {
+  addDevice,
+  createProject,
+  operateGate,
+} from '../scripts/browser/userFlows.mjs';
 import {testApp} from './previewFixture.mjs';
 
-const MASTER_SERIAL = 'SL240101';
-const FIRST_SLAVE_SERIAL = 'SL240121';
-const SECOND_SLAVE_SERIAL = 'SL240117';
-const SPARE_SERIAL = 'SL240188';
-
-const planDevice = async (app, name, role) => {
-  await app.press('Add device');
-  await app.fill('Device name', name);
-  await app.press(role, 'radio');
-  await app.press('Save');
-  await app.getByRole('button', `Actions for ${name}`).waitFor();
-};
-
 /** Goes from Scan to the Sign-off form. Every lock differs from its plan. */
-const testLock = async (app, serial, deviceName) => {
+const runWizardToSignOff = async (app, serial, deviceName) => {
   await app.connectFromScan(serial);
   await app.press('Commission');
   await app.press(new RegExp(`^${deviceName}, `));
@@ -33,38 +31,31 @@ const openProjectFromWizard = async app => {
   await app.press('Done');
   await app.getByRole('button', 'Device menu').waitFor();
   await app.press('Go back');
-  await app.getByRole('button', new RegExp(SPARE_SERIAL)).waitFor();
+  await app.getByRole('button', new RegExp(FACTORY_NEW_SERIAL)).waitFor();
   await app.press('Go back');
   await app.press(/^Line 3/);
 };
 
-const readLockConfig = (app, serial) =>
-  app.evaluatePreview(
-    ({site}, lockSerial) => site.getLock(lockSerial).getConfig(),
-    serial,
-  );
-
 testApp(
   'a planned network is commissioned, one lock is replaced, and the report lists both',
   async app => {
-    await app.press('Create');
-    await app.fill('Name', 'Line 3');
-    await planDevice(app, 'Operator door', 'Master');
-    await planDevice(app, 'Left gate', 'Slave');
-    await planDevice(app, 'Right gate', 'Slave');
+    await createProject(app, 'Line 3');
+    await addDevice(app, 'Operator door', 'Master');
+    await addDevice(app, 'Left gate', 'Slave');
+    await addDevice(app, 'Right gate', 'Slave');
     await app.press('Go back');
 
     await app.press('Connect device');
-    await testLock(app, MASTER_SERIAL, 'Operator door');
+    await runWizardToSignOff(app, MASTER_SERIAL, 'Operator door');
     await app.fill('Technician', 'Shift <A> & B');
     await app.press('Sign off');
     await app.waitForText('1 of 3 signed off');
     await app.press('Connect next');
-    await testLock(app, FIRST_SLAVE_SERIAL, 'Left gate');
+    await runWizardToSignOff(app, FIRST_SLAVE_SERIAL, 'Left gate');
     await app.press('Sign off');
     await app.waitForText('2 of 3 signed off');
     await app.press('Connect next');
-    await testLock(app, SECOND_SLAVE_SERIAL, 'Right gate');
+    await runWizardToSignOff(app, SECOND_SLAVE_SERIAL, 'Right gate');
     await app.press('Sign off');
     await app.waitForText('3 of 3 signed off');
 
@@ -77,11 +68,14 @@ testApp(
     await app.press('Go back');
 
     await app.press('Connect device');
-    await testLock(app, SPARE_SERIAL, 'Right gate');
+    await runWizardToSignOff(app, FACTORY_NEW_SERIAL, 'Right gate');
     await app.fill('Note (optional)', 'Replaced after a collision');
     await app.press('Sign off');
     await app.waitForText('3 of 3 signed off');
-    const {name, role, nodeAddress} = await readLockConfig(app, SPARE_SERIAL);
+    const {name, role, nodeAddress} = await createLockCaller(
+      app,
+      FACTORY_NEW_SERIAL,
+    )('getConfig');
     assert.deepEqual([name, role, nodeAddress], ['Right gate', 'slave', 2]);
 
     const {fileName, text} = await app.readSharedFile(() =>
@@ -96,7 +90,7 @@ testApp(
     assert.match(currentPart, /3 of 3 signed off/);
     assert.match(currentPart, /Shift <A> & B/);
     assert.match(currentPart, /Replaced after a collision/);
-    assert.match(currentPart, new RegExp(SPARE_SERIAL));
+    assert.match(currentPart, new RegExp(FACTORY_NEW_SERIAL));
     assert.doesNotMatch(currentPart, new RegExp(SECOND_SLAVE_SERIAL));
     assert.match(earlierPart, new RegExp(SECOND_SLAVE_SERIAL));
   },

@@ -4,16 +4,20 @@ import {testApp} from './previewFixture.mjs';
 
 const START_TIME = new Date('2027-01-11T09:41:00Z');
 const SECOND_TAP_DELAY_MS = 200;
+// Longer than a dialog takes to open or to close.
+const DIALOG_TRANSITION_MS = 2000;
+// `pauseAt` rejects a time that has passed before the page receives it.
+const PAUSE_MARGIN_MS = 60000;
 
 /** Stops the clock, so that a slow machine cannot stretch the double tap. */
 const pauseClock = async ({page}) =>
-  page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_MARGIN_MS);
 
 /** Unlike `app.press`, it does not wait until the button accepts touches. */
 const tapSecondTime = async (app, name) => {
   await app.advanceTime(SECOND_TAP_DELAY_MS);
   await app.getByRole('button', name).click({force: true});
-  await app.page.clock.resume();
+  await app.advanceTime(DIALOG_TRANSITION_MS);
 };
 
 testApp(

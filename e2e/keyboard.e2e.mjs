@@ -1,4 +1,5 @@
 import {PHONE_VIEWPORT} from '../scripts/browser/startPreview.mjs';
+import {createProject} from '../scripts/browser/userFlows.mjs';
 import {testApp} from './previewFixture.mjs';
 
 const KEYBOARD_HEIGHT = 460;
@@ -18,8 +19,7 @@ const waitUntilFocusedFieldIsUncovered = app =>
   });
 
 testApp('the keyboard does not cover the focused field', async app => {
-  await app.press('Create');
-  await app.fill('Name', 'Line 3');
+  await createProject(app, 'Line 3');
   await app.press('Add device');
   await app.getByLabel('Release delay').click();
 
@@ -29,8 +29,7 @@ testApp('the keyboard does not cover the focused field', async app => {
 });
 
 testApp('the keyboard does not cover the notes of a project', async app => {
-  await app.press('Create');
-  await app.fill('Name', 'Body shop, side panel line');
+  await createProject(app, 'Body shop, side panel line');
   await app.getByLabel('Notes').click();
 
   await openKeyboard(app);

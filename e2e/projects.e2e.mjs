@@ -1,16 +1,9 @@
 import assert from 'node:assert/strict';
 
+import {addDevice, createProject} from '../scripts/browser/userFlows.mjs';
 import {testApp} from './previewFixture.mjs';
 
 const SLAVE_COUNT = 16;
-
-const addDevice = async (app, name, role) => {
-  await app.press('Add device');
-  await app.fill('Device name', name);
-  await app.press(role, 'radio');
-  await app.press('Save');
-  await app.getByRole('button', `Actions for ${name}`).waitFor();
-};
 
 const exportProject = async app => {
   await app.press('Actions for Linie Süd');
@@ -31,8 +24,7 @@ const listContent = ({project, devices}) => ({
 testApp(
   'a 17-device project survives export, deletion, import and a restart',
   async app => {
-    await app.press('Create');
-    await app.fill('Name', 'Linie Süd');
+    await createProject(app, 'Linie Süd');
     await app.fill('Site', 'Assembly hall B');
     await addDevice(app, 'Main gate', 'Master');
     await addDevice(app, 'Gate 1', 'Slave');

@@ -1,11 +1,17 @@
 // Follows docs/simulator.md with the panel's own controls, in real time.
 import assert from 'node:assert/strict';
 
+import {
+  MASTER_SERIAL,
+  STANDALONE_SERIAL,
+} from '../scripts/browser/sampleSerials.mjs';
+import {
+  importSample,
+  installSamplePackage,
+} from '../scripts/browser/userFlows.mjs';
 import {testApp} from './previewFixture.mjs';
 
 const WIDE_WINDOW = {viewport: {width: 1280, height: 900}};
-const MASTER_SERIAL = 'SL240101';
-const STANDALONE_SERIAL = 'SL240150';
 const UPDATE_TIMEOUT_MS = 120000;
 
 const getPanelItem = (app, label) =>
@@ -15,13 +21,6 @@ const pressInPanel = async (app, ...labels) => {
   for (const label of labels) {
     await getPanelItem(app, label).click();
   }
-};
-
-const startUpdate = async app => {
-  await app.press('Update');
-  await app.press('Choose package');
-  await app.chooseSampleFile('sl600-2.4.0.zip');
-  await app.press(/^Install/);
 };
 
 testApp('the drawer switches Bluetooth off at phone width', async app => {
@@ -48,9 +47,7 @@ testApp(
 testApp(
   'the panel shows the release delay that a sync has written',
   async app => {
-    await app.press('Import');
-    await app.chooseSampleFile('Line 3.json');
-    await app.press('Close');
+    await importSample(app, 'Line 3.json');
     await app.connect(STANDALONE_SERIAL);
     await pressInPanel(app, 'Lock input: Lock', 'Stored tab');
 
@@ -75,7 +72,7 @@ testApp(
       'Stay down for: 5 s',
     );
 
-    await startUpdate(app);
+    await installSamplePackage(app);
 
     await app.waitForText(/^Resumed from 4\d%$/, {timeout: UPDATE_TIMEOUT_MS});
     await app.waitForText('Firmware updated', {timeout: UPDATE_TIMEOUT_MS});
@@ -93,7 +90,7 @@ testApp(
       'Drop link at: 40%',
       'Stay down for: 6 min',
     );
-    await startUpdate(app);
+    await installSamplePackage(app);
     await app.page.getByText(/^Link down/).waitFor();
 
     await app.page.reload();
@@ -112,7 +109,7 @@ testApp(
     await pressInPanel(app, 'Event log: Empty', 'Event log: 120 events');
 
     await app.press('Diagnostics');
-    await app.getByText('History').click();
+    await app.press('History', 'tab');
     const {text} = await app.readSharedFile(() => app.press('Export history'));
 
     assert.equal(text.trim().split('\r\n').length, 1 + 120);

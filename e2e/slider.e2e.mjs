@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 
+import {createProject} from '../scripts/browser/userFlows.mjs';
 import {testApp} from './previewFixture.mjs';
 
 const THUMB_RADIUS = 12;
 
 /** Drags a new device's delay slider, which is at its minimum, to 80%. */
 const dragDelaySlider = async (app, startX) => {
-  await app.press('Create');
-  await app.fill('Name', 'Line 3');
+  await createProject(app, 'Line 3');
   await app.press('Add device');
   const slider = app.getByLabel('Release delay slider');
   await slider.scrollIntoViewIfNeeded();

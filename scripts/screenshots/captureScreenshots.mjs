@@ -8,6 +8,7 @@
 import {mkdir, readdir, rm} from 'node:fs/promises';
 import path from 'node:path';
 
+import {hideSimulator} from '../browser/previewControls.mjs';
 import {PHONE_VIEWPORT, startPreview} from '../browser/startPreview.mjs';
 import {writeContactSheets} from './contactSheets.mjs';
 import {findTextDefects} from './findTextDefects.mjs';
@@ -66,7 +67,7 @@ const applyVariant = async (app, {language, viewport, fontScale = 1}) => {
 
 const runScene = async (preview, scene, directory, shots) => {
   const app = await preview.openApp({startTime: START_TIME});
-  await app.page.addStyleTag({content: '#simulator {display: none}'});
+  await hideSimulator(app);
 
   const capture = async name => {
     for (const variant of VARIANTS) {

@@ -10,12 +10,6 @@ export const LONG_NAME =
 export const readFixture = async () =>
   JSON.parse(await readFile(FIXTURE_URL, 'utf8'));
 
-export const importSample = async (app, fileName, closeLabel = 'Close') => {
-  await app.press('Import');
-  await app.chooseSampleFile(fileName);
-  await app.press(closeLabel);
-};
-
 export const importDocument = async (app, document) => {
   await app.press('Import');
   await app.chooseFile('project.json', JSON.stringify(document));

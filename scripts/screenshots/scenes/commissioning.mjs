@@ -1,16 +1,14 @@
-import {operateGate} from '../../browser/commissioningDriver.mjs';
-import {createLockCaller} from '../../browser/lockControls.mjs';
-
-const MASTER_SERIAL = 'SL240101';
-const SLAVE_SERIAL = 'SL240117';
-const STANDALONE_SERIAL = 'SL240150';
-const FACTORY_NEW_SERIAL = 'SL240188';
-
-const importSample = async (app, name) => {
-  await app.press('Import');
-  await app.chooseSampleFile(name);
-  await app.press('Close');
-};
+import {
+  createLockCaller,
+  failStorageCall,
+} from '../../browser/previewControls.mjs';
+import {
+  FACTORY_NEW_SERIAL,
+  MASTER_SERIAL,
+  SECOND_SLAVE_SERIAL,
+  STANDALONE_SERIAL,
+} from '../../browser/sampleSerials.mjs';
+import {importSample, operateGate} from '../../browser/userFlows.mjs';
 
 const openWithSample = async (app, serial, screenName) => {
   await importSample(app, 'Line 3.json');
@@ -23,12 +21,6 @@ const createProjectFromLock = async (app, name) => {
   await app.fill('Name', name);
   await app.press('Create');
 };
-
-const failStorageWrites = app =>
-  app.evaluatePreview(({adapters}) => {
-    adapters.keyValueStore.setItem = () =>
-      Promise.reject(new Error('simulated storage write failure'));
-  });
 
 export const scenes = {
   linking: async (app, capture) => {
@@ -73,23 +65,23 @@ export const scenes = {
     await capture('link-master');
   },
   linkedTwice: async (app, capture) => {
-    const callLock = createLockCaller(app, SLAVE_SERIAL);
+    const callLock = createLockCaller(app, SECOND_SLAVE_SERIAL);
     await callLock('setModel', 'SL-400');
     await importSample(app, 'Line 3.json');
-    await openWithSample(app, SLAVE_SERIAL, 'Compare & sync');
+    await openWithSample(app, SECOND_SLAVE_SERIAL, 'Compare & sync');
     await capture('project-choice');
     await app.press(/^Line 3 \(2\)/);
     await capture('model-mismatch');
   },
   compare: async (app, capture) => {
-    const callLock = createLockCaller(app, SLAVE_SERIAL);
+    const callLock = createLockCaller(app, SECOND_SLAVE_SERIAL);
     await callLock('setConfig', {
       lockMode: 'failSafe',
       releaseDelayMs: 1000,
       underVoltageV: 21,
       nodeAddress: 1,
     });
-    await openWithSample(app, SLAVE_SERIAL, 'Compare & sync');
+    await openWithSample(app, SECOND_SLAVE_SERIAL, 'Compare & sync');
     await app.waitForText('4 differences');
     await capture('compare-differences');
     await app.press('Use project for all');
@@ -116,9 +108,9 @@ export const scenes = {
     await capture('compare-confirmation');
   },
   compareRead: async (app, capture) => {
-    const callLock = createLockCaller(app, SLAVE_SERIAL);
+    const callLock = createLockCaller(app, SECOND_SLAVE_SERIAL);
     await importSample(app, 'Line 3.json');
-    await app.connect(SLAVE_SERIAL);
+    await app.connect(SECOND_SLAVE_SERIAL);
     await callLock('setBehavior', {
       requestDelaysMs: {readConfig: 20000},
       forcedStatuses: {readConfig: 3},
@@ -132,7 +124,7 @@ export const scenes = {
     await capture('compare-disconnected');
   },
   compareMatch: async (app, capture) => {
-    await openWithSample(app, SLAVE_SERIAL, 'Compare & sync');
+    await openWithSample(app, SECOND_SLAVE_SERIAL, 'Compare & sync');
     await app.waitForText('No differences');
     await capture('compare-no-differences');
   },
@@ -241,13 +233,13 @@ export const scenes = {
     await app.press('Continue');
     await operateGate(app, serial);
     await app.press('Continue');
-    await failStorageWrites(app);
+    await failStorageCall(app, 'setItem');
     await app.press('Sign off');
     await app.waitForText('The record is not stored yet');
     await capture('done-not-stored');
   },
   longNames: async (app, capture) => {
-    const serial = SLAVE_SERIAL;
+    const serial = SECOND_SLAVE_SERIAL;
     const callLock = createLockCaller(app, serial);
     await callLock('setConfig', {
       name: 'Scrap conveyor east access hatch',

@@ -1,11 +1,10 @@
+import {createLockCaller} from '../../browser/previewControls.mjs';
 import {
-  createLongDocument,
-  importDocument,
-  importSample,
-} from '../projectFiles.mjs';
-
-const MASTER_SERIAL = 'SL240101';
-const SLAVE_SERIAL = 'SL240117';
+  MASTER_SERIAL,
+  SECOND_SLAVE_SERIAL,
+} from '../../browser/sampleSerials.mjs';
+import {createProject, importSample} from '../../browser/userFlows.mjs';
+import {createLongDocument, importDocument} from '../projectFiles.mjs';
 
 const scrollToText = (app, text) =>
   app
@@ -27,17 +26,8 @@ const captureEnd = async (app, capture, name) => {
   await app.page.evaluate(id => clearInterval(id), timerId);
 };
 
-/** Calls `lock[method](argument)` on a simulated lock. */
-const callLock = (app, serial, method, argument) =>
-  app.evaluatePreview(
-    ({site}, call) => {
-      site.getLock(call.serial)[call.method](call.argument);
-    },
-    {serial, method, argument},
-  );
-
 const openConfigure = async app => {
-  await app.connect(SLAVE_SERIAL);
+  await app.connect(SECOND_SLAVE_SERIAL);
   await app.press('Configure');
   await app.waitForText('Supply voltage');
 };
@@ -75,8 +65,7 @@ export const scenes = {
   },
 
   newDevice: async (app, capture) => {
-    await app.press('Create');
-    await app.fill('Name', 'Line 4');
+    await createProject(app, 'Line 4');
     await app.press('Network');
     await app.waitForText('No devices yet');
     await capture('plan-no-devices');
@@ -155,10 +144,10 @@ export const scenes = {
     await openConfigure(app);
     await capture('online');
     await app.fill('Release delay', '500');
-    await callLock(app, SLAVE_SERIAL, 'setLockInput', false);
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setLockInput', false);
     await writeAndWait(app, 'Secure the gate before writing');
     await captureEnd(app, capture, 'write-refused');
-    await callLock(app, SLAVE_SERIAL, 'setLockInput', true);
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setLockInput', true);
     await app.waitForText('Nothing was written');
     await captureEnd(app, capture, 'write-gate-secured');
     await app.press(/^Fail-safe/, 'radio');
@@ -175,14 +164,14 @@ export const scenes = {
   writeFailures: async (app, capture) => {
     await openConfigure(app);
     await app.fill('Release delay', '500');
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
       storedConfigOverrides: {releaseDelayMs: 400},
     });
     await writeAndWait(app, 'The lock holds different values');
     await captureEnd(app, capture, 'write-mismatch');
     await scrollToText(app, 'Unsynced');
     await capture('online-unsynced');
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
       storedConfigOverrides: {},
       requestDelaysMs: {writeConfig: 40000},
     });
@@ -191,30 +180,34 @@ export const scenes = {
     await app.press('Go back');
     await capture('leave-while-writing');
     await app.press('Stay here');
-    await callLock(app, SLAVE_SERIAL, 'setInRange', false);
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setInRange', false);
     await app.waitForText('The write could not be verified');
     await captureEnd(app, capture, 'write-unconfirmed');
   },
 
   lostResponses: async (app, capture) => {
     await openConfigure(app);
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
       writeResponseFault: 'drop',
     });
     await writeAndWait(app, 'Written and verified');
     await captureEnd(app, capture, 'write-unacknowledged');
     await app.fill('Release delay', '500');
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
       writeResponseFault: null,
       forcedStatuses: {readConfig: 3},
     });
     await writeAndWait(app, 'Read the lock again');
     await captureEnd(app, capture, 'write-no-read-back');
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {forcedStatuses: {}});
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
+      forcedStatuses: {},
+    });
     await app.press('Read the lock again');
     await app.waitForText('The lock was read again');
     await captureEnd(app, capture, 'write-read-again');
-    await callLock(app, SLAVE_SERIAL, 'setBehavior', {isTelemetryPaused: true});
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setBehavior', {
+      isTelemetryPaused: true,
+    });
     await app.getByText('Connected').waitFor({state: 'hidden'});
     await writeAndWait(app, 'Secure the gate before writing');
     await captureEnd(app, capture, 'write-no-telemetry');
@@ -222,7 +215,7 @@ export const scenes = {
 
   liveNetwork: async (app, capture) => {
     await importSample(app, 'Line 3.json', 'Close');
-    await callLock(app, SLAVE_SERIAL, 'setGate', 'open');
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setGate', 'open');
     await openNetwork(app);
     await app.waitForText('Not secured');
     await capture('live');
@@ -233,18 +226,18 @@ export const scenes = {
     await capture('live-edited');
     await writeAndWait(app, 'Secure the gate before writing');
     await captureEnd(app, capture, 'live-refused');
-    await callLock(app, SLAVE_SERIAL, 'setGate', 'closed');
+    await createLockCaller(app, SECOND_SLAVE_SERIAL)('setGate', 'closed');
     await writeAndWait(app, 'Written and verified');
     await captureEnd(app, capture, 'live-verified');
     await scrollToText(app, 'Main gate network');
-    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await createLockCaller(app, MASTER_SERIAL)('setInRange', false);
     await app.waitForText('No data');
     await capture('live-no-data');
   },
 
   notConnected: async (app, capture) => {
     await app.connect(MASTER_SERIAL);
-    await callLock(app, MASTER_SERIAL, 'setInRange', false);
+    await createLockCaller(app, MASTER_SERIAL)('setInRange', false);
     await app.waitForText(/^Reconnecting/);
     await app.press('Network');
     await capture('live-not-connected');
@@ -256,7 +249,7 @@ export const scenes = {
   },
 
   liveNetworkUnavailable: async (app, capture) => {
-    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+    await createLockCaller(app, MASTER_SERIAL)('setBehavior', {
       forcedStatuses: {readNetwork: 2},
       requestDelaysMs: {readNetwork: 8000},
     });
@@ -264,15 +257,20 @@ export const scenes = {
     await capture('live-loading');
     await app.waitForText('The network could not be read');
     await capture('live-read-failed');
-    await callLock(app, MASTER_SERIAL, 'update', {busId: null, nodeTable: []});
-    await callLock(app, MASTER_SERIAL, 'setBehavior', {
+    await createLockCaller(app, MASTER_SERIAL)('update', {
+      busId: null,
+      nodeTable: [],
+    });
+    await createLockCaller(app, MASTER_SERIAL)('setBehavior', {
       forcedStatuses: {},
       requestDelaysMs: {},
     });
     await app.waitForText('No other lock on the bus');
     await capture('live-empty-bus');
-    await callLock(app, MASTER_SERIAL, 'setConfig', {role: 'standalone'});
-    await callLock(app, MASTER_SERIAL, 'dropLink');
+    await createLockCaller(app, MASTER_SERIAL)('setConfig', {
+      role: 'standalone',
+    });
+    await createLockCaller(app, MASTER_SERIAL)('dropLink');
     await app.waitForText('This lock is not a master');
     await capture('live-not-master');
   },

@@ -1,6 +1,6 @@
-import {createLockCaller, updatePhone} from '../../browser/lockControls.mjs';
-
-const SERIAL = 'SL240101';
+import {createLockCaller, updatePhone} from '../../browser/previewControls.mjs';
+import {MASTER_SERIAL} from '../../browser/sampleSerials.mjs';
+import {importSample} from '../../browser/userFlows.mjs';
 
 const submitPin = async (app, pin) => {
   await app.fill('Device PIN', pin);
@@ -35,13 +35,11 @@ export const scenes = {
   },
 
   annotatedRows: async (app, capture) => {
-    await app.press('Import');
-    await app.chooseSampleFile('Line 3.json');
-    await app.press('Close');
+    await importSample(app, 'Line 3.json');
     await app.evaluatePreview(({store}, serial) => {
       const job = {serial, deviceName: 'Main gate', progress: 60};
       store.dispatch({type: 'firmware/storedJobsLoaded', payload: [job]});
-    }, SERIAL);
+    }, MASTER_SERIAL);
     await app.press('Connect device');
     await app.waitForText('Update interrupted');
     await capture('list-linked');
@@ -71,7 +69,7 @@ export const scenes = {
 
   pin: async (app, capture) => {
     await app.press('Connect device');
-    await app.press(new RegExp(SERIAL));
+    await app.press(new RegExp(MASTER_SERIAL));
     await app.fill('Device PIN', '9999');
     await capture('pin');
     await app.press('Connect');
@@ -87,10 +85,10 @@ export const scenes = {
   },
 
   connectFailures: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, MASTER_SERIAL);
     await callLock('setBehavior', {pairingDurationMs: 60000});
     await app.press('Connect device');
-    await app.press(new RegExp(SERIAL));
+    await app.press(new RegExp(MASTER_SERIAL));
     await submitPin(app, '9999');
     await app.waitForText('Pairing…');
     await capture('pairing');
@@ -111,8 +109,8 @@ export const scenes = {
   },
 
   banner: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
-    await app.connect(SERIAL);
+    const callLock = createLockCaller(app, MASTER_SERIAL);
+    await app.connect(MASTER_SERIAL);
     await callLock('setBehavior', {isTelemetryPaused: true});
     await app.waitForText('Connected · no live data');
     await capture('no-data');
@@ -134,8 +132,8 @@ export const scenes = {
   },
 
   reconnectDialogs: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
-    await app.connect(SERIAL);
+    const callLock = createLockCaller(app, MASTER_SERIAL);
+    await app.connect(MASTER_SERIAL);
     await callLock('update', {pin: '5555'});
     await callLock('dropLink');
     await app.waitForText('Enter device PIN');

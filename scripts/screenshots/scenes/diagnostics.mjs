@@ -1,17 +1,17 @@
+import {createLockCaller} from '../../browser/previewControls.mjs';
 import {
-  createLockCaller,
-  scrollListUntil,
-} from '../../browser/lockControls.mjs';
+  SECOND_SLAVE_SERIAL,
+  STANDALONE_SERIAL,
+} from '../../browser/sampleSerials.mjs';
+import {scrollListUntil} from '../../browser/scrolling.mjs';
 
-const SERIAL = 'SL240117';
-const STANDBY_SERIAL = 'SL240150';
 const REFUSED_STATUS = 3;
 const SLOW_READ_MS = 50000;
 
 const openDiagnostics = async app => {
-  await app.connect(SERIAL);
+  await app.connect(SECOND_SLAVE_SERIAL);
   await app.press(/^Diagnostics/);
-  return createLockCaller(app, SERIAL);
+  return createLockCaller(app, SECOND_SLAVE_SERIAL);
 };
 
 const scrollHistoryTo = (app, text) =>
@@ -110,7 +110,7 @@ export const scenes = {
   },
 
   updating: async (app, capture) => {
-    await app.connect(STANDBY_SERIAL);
+    await app.connect(STANDALONE_SERIAL);
     await app.press('Update');
     await app.press('Choose package');
     await app.chooseSampleFile(/^sl600-2.4.0.zip/);

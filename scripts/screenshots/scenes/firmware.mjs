@@ -1,18 +1,22 @@
-import {createLockCaller, updatePhone} from '../../browser/lockControls.mjs';
+import {
+  createLockCaller,
+  hideSimulator,
+  updatePhone,
+} from '../../browser/previewControls.mjs';
+import {STANDALONE_SERIAL} from '../../browser/sampleSerials.mjs';
 
-const SERIAL = 'SL240150';
 const VALID_FILE = 'sl600-2.4.0.zip';
 const JOB_TIMEOUT = {timeout: 180000};
 const MINUTE_MS = 60000;
 
 const reloadApp = async app => {
   await app.page.reload();
-  await app.page.addStyleTag({content: '#simulator {display: none}'});
+  await hideSimulator(app);
 };
 
 const openScreen = async (app, behavior = {}) => {
-  await app.connect(SERIAL);
-  await createLockCaller(app, SERIAL)('setBehavior', behavior);
+  await app.connect(STANDALONE_SERIAL);
+  await createLockCaller(app, STANDALONE_SERIAL)('setBehavior', behavior);
   await app.press('Update');
 };
 
@@ -38,7 +42,7 @@ const waitForPercent = (app, pattern) =>
 
 export const scenes = {
   validation: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, STANDALONE_SERIAL);
     await openScreen(app);
     await capture('idle');
     await chooseFile(app, VALID_FILE);
@@ -88,7 +92,7 @@ export const scenes = {
   },
 
   transfer: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, STANDALONE_SERIAL);
     await updatePhone(app, {packetsPerEvent: 2, dropEveryNthWrite: 150});
     await install(app, {
       eraseDurationMs: 10000,
@@ -126,7 +130,7 @@ export const scenes = {
     await app.waitForText('Firmware updated', JOB_TIMEOUT);
     await capture('done');
     await app.press('Done');
-    await app.connectFromScan(SERIAL);
+    await app.connectFromScan(STANDALONE_SERIAL);
     await app.press('Update');
     await app.press(`Use ${VALID_FILE}`);
     await app.waitForText('Already installed');
@@ -134,7 +138,7 @@ export const scenes = {
   },
 
   failures: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, STANDALONE_SERIAL);
     await install(app, {isFlashCorrupt: true});
     await waitForPercent(app, '[1-5]\\d');
     await callLock('setVoltage', 19);
@@ -156,7 +160,7 @@ export const scenes = {
   },
 
   expired: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, STANDALONE_SERIAL);
     await callLock('dropLinkAtPercent', 5, 10 * MINUTE_MS);
     await install(app);
     await app.waitForText('Move closer to the lock', JOB_TIMEOUT);
@@ -166,7 +170,7 @@ export const scenes = {
   },
 
   unknown: async (app, capture) => {
-    const callLock = createLockCaller(app, SERIAL);
+    const callLock = createLockCaller(app, STANDALONE_SERIAL);
     await installQuickly(app, {staysOfflineAfterReboot: true});
     await app.waitForText('Restarting', JOB_TIMEOUT);
     await app.advanceTime(6000);
@@ -177,12 +181,12 @@ export const scenes = {
     await capture('result-unknown-banner');
     await callLock('setInRange', true);
     await app.press('Connect device');
-    await app.press(new RegExp(SERIAL));
+    await app.press(new RegExp(STANDALONE_SERIAL));
     await app.fill(
       'Device PIN',
       await app.evaluatePreview(
         ({site}, serial) => site.getLock(serial).pin,
-        SERIAL,
+        STANDALONE_SERIAL,
       ),
     );
     await app.press('Connect');
@@ -194,7 +198,7 @@ export const scenes = {
     await app.evaluatePreview(({site, adapters}, serial) => {
       site.getLock(serial).getRunningImage().version = '2.4.0';
       adapters.files.writeStoredFile = () => Promise.reject(new Error('full'));
-    }, SERIAL);
+    }, STANDALONE_SERIAL);
     await install(app);
     await capture('same-version-confirmation');
     await app.press('Replace');
@@ -217,7 +221,7 @@ export const scenes = {
     await app.press('Continue');
     await capture('interrupted');
     await app.press('Connect to the lock');
-    await app.connectFromScan(SERIAL);
+    await app.connectFromScan(STANDALONE_SERIAL);
     await app.press('Continue');
     await capture('interrupted-connected');
     await app.press('Discard this update');

@@ -1,12 +1,13 @@
-import {createLockCaller} from '../../browser/lockControls.mjs';
-
-const SLAVE_SERIAL = 'SL240117';
-const MASTER_SERIAL = 'SL240101';
+import {createLockCaller} from '../../browser/previewControls.mjs';
+import {
+  MASTER_SERIAL,
+  SECOND_SLAVE_SERIAL,
+} from '../../browser/sampleSerials.mjs';
 
 export const scenes = {
   dashboard: async (app, capture) => {
-    const callLock = createLockCaller(app, SLAVE_SERIAL);
-    await app.connect(SLAVE_SERIAL);
+    const callLock = createLockCaller(app, SECOND_SLAVE_SERIAL);
+    await app.connect(SECOND_SLAVE_SERIAL);
     await app.advanceTime(60000);
     await capture('running');
     await callLock('dipVoltage', 19, 200);
@@ -54,8 +55,8 @@ export const scenes = {
   },
 
   path: async (app, capture) => {
-    const callLock = createLockCaller(app, SLAVE_SERIAL);
-    await app.connect(SLAVE_SERIAL);
+    const callLock = createLockCaller(app, SECOND_SLAVE_SERIAL);
+    await app.connect(SECOND_SLAVE_SERIAL);
     await app.press('Electrical path');
     await capture('path-conducting');
     await callLock('setGate', 'open');

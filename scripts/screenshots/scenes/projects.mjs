@@ -1,7 +1,11 @@
 import {
+  failStorageCall,
+  hideSimulator,
+} from '../../browser/previewControls.mjs';
+import {importSample} from '../../browser/userFlows.mjs';
+import {
   createLongDocument,
   importDocument,
-  importSample,
   LONG_NAME,
   readFixture,
 } from '../projectFiles.mjs';
@@ -10,11 +14,6 @@ const scrollDown = async (app, distance) => {
   await app.page.mouse.move(160, 300);
   await app.page.mouse.wheel(0, distance);
 };
-
-const failStorageCall = (app, methodName) =>
-  app.evaluatePreview(({adapters}, name) => {
-    adapters.keyValueStore[name] = () => Promise.reject(new Error(name));
-  }, methodName);
 
 export const scenes = {
   list: async (app, capture) => {
@@ -121,7 +120,7 @@ export const scenes = {
       await keyValueStore.setItem(`project:${id}`, '{"schemaVersion": 1, "pro');
     });
     await app.page.reload();
-    await app.page.addStyleTag({content: '#simulator {display: none}'});
+    await hideSimulator(app);
     await app.waitForText(/^Cannot be opened/);
     await capture('unreadable');
     await app.press(/^Line 3/);
