@@ -2,14 +2,16 @@ import {screen} from '@testing-library/react-native';
 
 import {createSampleSiteProject} from '../../dev/sampleProjects';
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
-import {renderWithProjects} from '../projects/renderWithProjects';
-import {connectToLock, press, waitForText} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {waitForText} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 test('acceptance 8: "Use project" on the one differing row makes the lock report 500 ms', async () => {
-  const {site} = await renderWithProjects(createSampleSiteProject());
-  const lock = site.getLock(STANDALONE_SERIAL);
-  lock.setLockInput(true);
-  await connectToLock(lock);
+  const {lock} = await renderConnectedApp({
+    serial: STANDALONE_SERIAL,
+    projects: [createSampleSiteProject()],
+    prepareLock: item => item.setLockInput(true),
+  });
   await press('Compare & sync');
   await press(/^Service hatch, /);
 

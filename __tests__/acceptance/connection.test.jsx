@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
-import {
-  advanceTime,
-  fill,
-  press,
-  renderApp,
-  waitForText,
-} from '../support/renderApp';
+import {renderApp} from '../support/renderApp';
+import {advanceTime, waitForText} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
 
 const submitWrongPin = async () => {
   await fill('Device PIN', '9999');

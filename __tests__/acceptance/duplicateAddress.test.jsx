@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {openProject} from '../configure/openScreens';
-import {fill, press} from '../support/renderApp';
+import {openProject} from '../support/configureScreens';
+import {fill, press} from '../support/userActions';
 
 test('acceptance 3: two slaves at address 2 block saving, with an inline error on the second', async () => {
   const {getSavedDevice} = await openProject();

@@ -1,11 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
+import {advanceTime, waitForText} from '../support/renderedTime';
 import {
   buildPackage,
   getShownProgress,
   openUpdateScreen,
-} from '../firmware/support/updateScreen';
-import {advanceTime, waitForText} from '../support/renderApp';
+} from '../support/updateScreen';
 
 test('acceptance 9: a wrong sha256 stops the update in validating and leaves the version unchanged', async () => {
   const {choose, getJob, lock} = await openUpdateScreen();

@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 
-import {openDiagnostics, scrollHistoryTo} from '../diagnostics/openDiagnostics';
-import {press, waitForText} from '../support/renderApp';
+import {openDiagnostics, scrollHistoryTo} from '../support/diagnosticsScreen';
+import {waitForText} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 test('acceptance 12: a history of 120 events scrolls to its end and exports 120 rows', async () => {
   const {adapters} = await openDiagnostics('History', lock =>

@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
-import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
-import {connectToLock, press, renderApp} from '../support/renderApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {press} from '../support/userActions';
 
 test('acceptance 6: an open gate at 17.5 V shows on the tiles and on the electrical path', async () => {
-  const {site} = await renderApp();
-  const lock = site.getLock(MASTER_SERIAL);
-  lock.setGate('open');
-  lock.setVoltage(17.5);
-
-  await connectToLock(lock);
+  await renderConnectedApp({
+    prepareLock: lock => {
+      lock.setGate('open');
+      lock.setVoltage(17.5);
+    },
+  });
 
   expect(screen.getByLabelText('Gate: Open')).toBeVisible();
   expect(screen.getByLabelText('Voltage: 17.5 V, Low')).toBeVisible();

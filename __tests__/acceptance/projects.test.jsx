@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import projectFile from '../fixtures/projectFile.v1.json';
-import {buildNetworkProject} from '../projects/projectTestData';
-import {importText, renderWithProjects} from '../projects/renderWithProjects';
-import {fill, press, renderApp} from '../support/renderApp';
+import {buildNetworkProject} from '../support/projectBuilders';
+import {renderApp, renderWithProjects} from '../support/renderApp';
+import {fill, importText, press} from '../support/userActions';
 
 const addDevice = async (name, role) => {
   await press(/Add device/);

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {openOnMaster} from '../configure/openScreens';
-import {fill, press} from '../support/renderApp';
+import {openOnMaster} from '../support/configureScreens';
+import {fill, press} from '../support/userActions';
 
 test('acceptance 7: with the gate open, Write is refused with the "secure the gate" message', async () => {
   const {lock} = await openOnMaster('Configure', {state: {gate: 'open'}});

@@ -2,7 +2,7 @@ import {createCrashLog} from '../../src/adapters/crashLog';
 
 const ERROR = new Error('project "Line 3" is broken');
 
-const setUp = ({hasConsent, isDebugBuild = false} = {}) => {
+const setUpCrashLog = ({hasConsent, isDebugBuild = false} = {}) => {
   const defaultHandler = jest.fn();
   const writeLog = jest.fn();
   const systemConsole = {error: writeLog, warn: writeLog};
@@ -25,7 +25,7 @@ const setUp = ({hasConsent, isDebugBuild = false} = {}) => {
 };
 
 test('by default, an uncaught error loses its message and stack', () => {
-  const {defaultHandler, handleUncaughtError} = setUp();
+  const {defaultHandler, handleUncaughtError} = setUpCrashLog();
 
   handleUncaughtError(ERROR, true);
 
@@ -35,7 +35,7 @@ test('by default, an uncaught error loses its message and stack', () => {
 });
 
 test('a fatal error stays fatal without consent', () => {
-  const {defaultHandler, handleUncaughtError} = setUp();
+  const {defaultHandler, handleUncaughtError} = setUpCrashLog();
 
   handleUncaughtError(ERROR, true);
 
@@ -43,7 +43,9 @@ test('a fatal error stays fatal without consent', () => {
 });
 
 test('with consent, an uncaught error reaches the platform unchanged', () => {
-  const {defaultHandler, handleUncaughtError} = setUp({hasConsent: true});
+  const {defaultHandler, handleUncaughtError} = setUpCrashLog({
+    hasConsent: true,
+  });
 
   handleUncaughtError(ERROR, true);
 
@@ -53,7 +55,7 @@ test('with consent, an uncaught error reaches the platform unchanged', () => {
 test.each(['error', 'warn'])(
   'without consent, console.%s writes nothing',
   level => {
-    const {systemConsole, writeLog} = setUp();
+    const {systemConsole, writeLog} = setUpCrashLog();
 
     systemConsole[level](ERROR);
 
@@ -62,7 +64,7 @@ test.each(['error', 'warn'])(
 );
 
 test('with consent, a reported render error is logged with its stack', () => {
-  const {crashLog, writeLog} = setUp({hasConsent: true});
+  const {crashLog, writeLog} = setUpCrashLog({hasConsent: true});
 
   crashLog.reportError(ERROR);
 
@@ -70,7 +72,7 @@ test('with consent, a reported render error is logged with its stack', () => {
 });
 
 test('after consent is withdrawn, a reported render error is not logged', () => {
-  const {crashLog, writeLog} = setUp({hasConsent: true});
+  const {crashLog, writeLog} = setUpCrashLog({hasConsent: true});
   crashLog.setConsent(false);
 
   crashLog.reportError(ERROR);
@@ -79,7 +81,9 @@ test('after consent is withdrawn, a reported render error is not logged', () => 
 });
 
 test('a debug build logs errors without consent', () => {
-  const {defaultHandler, handleUncaughtError} = setUp({isDebugBuild: true});
+  const {defaultHandler, handleUncaughtError} = setUpCrashLog({
+    isDebugBuild: true,
+  });
 
   handleUncaughtError(ERROR, false);
 

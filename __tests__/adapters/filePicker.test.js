@@ -1,10 +1,13 @@
 import {createFiles} from '../../src/adapters/files/files';
-import {createFakeFileSystem} from './support/fakeFileSystem';
+import {createFakeFileSystem} from './fakeFileSystem';
 
 const BYTES = Uint8Array.of(0x50, 0x4b, 0x00, 0xff);
 const COPY_ID = '3F2504E0-4F89-41D3-9A0C-0305E82C3301';
 
-const setUp = ({document = {}, cacheDirectory = '/app/cache'} = {}) => {
+const setUpFilePicker = ({
+  document = {},
+  cacheDirectory = '/app/cache',
+} = {}) => {
   const FileSystem = createFakeFileSystem();
   const DocumentPicker = {
     types: {allFiles: '*/*'},
@@ -33,7 +36,7 @@ const setUp = ({document = {}, cacheDirectory = '/app/cache'} = {}) => {
 };
 
 test('a picked file resolves with its name and bytes', async () => {
-  const {pickFile} = setUp();
+  const {pickFile} = setUpFilePicker();
 
   expect(await pickFile({maxByteCount: 100})).toEqual({
     name: 'lock.zip',
@@ -43,25 +46,25 @@ test('a picked file resolves with its name and bytes', async () => {
 
 test('a file name with URL syntax and umlauts is read and reported unchanged', async () => {
   const name = 'Schutztür #3 100%?.json';
-  const {pickFile} = setUp({document: {name}});
+  const {pickFile} = setUpFilePicker({document: {name}});
 
   expect(await pickFile({maxByteCount: 100})).toEqual({name, bytes: BYTES});
 });
 
 test('a percent-encoded cache directory is decoded', async () => {
-  const {pickFile} = setUp({cacheDirectory: '/Users/Jörg M/cache'});
+  const {pickFile} = setUpFilePicker({cacheDirectory: '/Users/Jörg M/cache'});
 
   expect((await pickFile({maxByteCount: 100})).bytes).toEqual(BYTES);
 });
 
 test('a file without a name is named after its URI', async () => {
-  const {pickFile} = setUp({document: {name: null}});
+  const {pickFile} = setUpFilePicker({document: {name: null}});
 
   expect((await pickFile({maxByteCount: 100})).name).toBe('17');
 });
 
 test('the local copy is deleted after it is read', async () => {
-  const {FileSystem, pickFile} = setUp();
+  const {FileSystem, pickFile} = setUpFilePicker();
 
   await pickFile({maxByteCount: 100});
 
@@ -69,13 +72,13 @@ test('the local copy is deleted after it is read', async () => {
 });
 
 test('a file of exactly the size limit is accepted', async () => {
-  const {pickFile} = setUp();
+  const {pickFile} = setUpFilePicker();
 
   expect((await pickFile({maxByteCount: BYTES.length})).bytes).toEqual(BYTES);
 });
 
 test('a file over the size limit is refused before it is copied', async () => {
-  const {DocumentPicker, pickFile} = setUp();
+  const {DocumentPicker, pickFile} = setUpFilePicker();
 
   await expect(pickFile({maxByteCount: 3})).rejects.toMatchObject({
     code: 'fileTooLarge',
@@ -85,7 +88,7 @@ test('a file over the size limit is refused before it is copied', async () => {
 });
 
 test('an oversized file of unreported size is refused before it is read', async () => {
-  const {FileSystem, pickFile} = setUp({document: {size: null}});
+  const {FileSystem, pickFile} = setUpFilePicker({document: {size: null}});
 
   await expect(pickFile({maxByteCount: 3})).rejects.toMatchObject({
     code: 'fileTooLarge',
@@ -94,7 +97,7 @@ test('an oversized file of unreported size is refused before it is read', async 
 });
 
 test('the local copy of a refused file is deleted', async () => {
-  const {FileSystem, pickFile} = setUp({document: {size: null}});
+  const {FileSystem, pickFile} = setUpFilePicker({document: {size: null}});
 
   await expect(pickFile({maxByteCount: 3})).rejects.toThrow();
 
@@ -104,7 +107,7 @@ test('the local copy of a refused file is deleted', async () => {
 test.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])(
   'a picker that rejects with %s resolves null',
   async code => {
-    const {DocumentPicker, pickFile} = setUp();
+    const {DocumentPicker, pickFile} = setUpFilePicker();
     DocumentPicker.pick.mockRejectedValue({code});
 
     expect(await pickFile({maxByteCount: 100})).toBeNull();
@@ -112,7 +115,7 @@ test.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])(
 );
 
 test('a failed copy rejects with fileReadFailed and its cause', async () => {
-  const {DocumentPicker, pickFile} = setUp();
+  const {DocumentPicker, pickFile} = setUpFilePicker();
   DocumentPicker.keepLocalCopy.mockResolvedValue([
     {status: 'error', copyError: 'offline'},
   ]);
@@ -124,7 +127,7 @@ test('a failed copy rejects with fileReadFailed and its cause', async () => {
 });
 
 test('an empty file that Android refuses to copy resolves with no bytes', async () => {
-  const {DocumentPicker, pickFile} = setUp({document: {size: 0}});
+  const {DocumentPicker, pickFile} = setUpFilePicker({document: {size: 0}});
   DocumentPicker.keepLocalCopy.mockResolvedValue([
     {status: 'error', copyError: 'No data was copied to the destination file'},
   ]);

@@ -4,7 +4,7 @@ const SCAN = 'android.permission.BLUETOOTH_SCAN';
 const CONNECT = 'android.permission.BLUETOOTH_CONNECT';
 const LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 
-const setUp = Platform => {
+const setUpPermissions = Platform => {
   const Linking = {sendIntent: jest.fn()};
   const Permissions = {
     PERMISSIONS: {
@@ -27,7 +27,7 @@ const setUp = Platform => {
 
 describe('Android', () => {
   const setUpAndroid = (apiLevel = 36) =>
-    setUp({OS: 'android', Version: apiLevel});
+    setUpPermissions({OS: 'android', Version: apiLevel});
   const answerBoth = status => ({[SCAN]: status, [CONNECT]: status});
 
   test.each([
@@ -112,7 +112,7 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  const setUpIos = () => setUp({OS: 'ios', Version: '18.0'});
+  const setUpIos = () => setUpPermissions({OS: 'ios', Version: '18.0'});
 
   test('access that is allowed while the radio is off is granted', async () => {
     const {Permissions, permissions} = setUpIos();

@@ -1,27 +1,27 @@
 import {createShare} from '../../src/adapters/share';
-import {createFakeFileSystem} from './support/fakeFileSystem';
+import {createFakeFileSystem} from './fakeFileSystem';
 
 const FILE = {fileName: 'history.csv', mimeType: 'text/csv', text: 'seq'};
 
-const setUp = () => {
+const setUpShare = () => {
   const FileSystem = createFakeFileSystem();
   const Share = {open: jest.fn(async () => ({success: true}))};
   return {FileSystem, Share, ...createShare({FileSystem, Share})};
 };
 
 test('a confirmed share resolves true', async () => {
-  expect(await setUp().shareTextFile(FILE)).toBe(true);
+  expect(await setUpShare().shareTextFile(FILE)).toBe(true);
 });
 
 test('a dismissed share sheet resolves false', async () => {
-  const {Share, shareTextFile} = setUp();
+  const {Share, shareTextFile} = setUpShare();
   Share.open.mockResolvedValue({success: false, dismissedAction: true});
 
   expect(await shareTextFile(FILE)).toBe(false);
 });
 
 test('the share sheet receives a percent-encoded URL in the cache directory', async () => {
-  const {Share, shareTextFile} = setUp();
+  const {Share, shareTextFile} = setUpShare();
 
   await shareTextFile({...FILE, fileName: 'Tür #3 100%.csv'});
 
@@ -33,7 +33,7 @@ test('the share sheet receives a percent-encoded URL in the cache directory', as
 });
 
 test('a file name with URL syntax is written unchanged', async () => {
-  const {FileSystem, shareTextFile} = setUp();
+  const {FileSystem, shareTextFile} = setUpShare();
 
   await shareTextFile({...FILE, fileName: 'Tür #3 100%.csv'});
 
@@ -43,7 +43,7 @@ test('a file name with URL syntax is written unchanged', async () => {
 });
 
 test('the text is written as UTF-8 with its byte order mark', async () => {
-  const {FileSystem, shareTextFile} = setUp();
+  const {FileSystem, shareTextFile} = setUpShare();
 
   await shareTextFile({...FILE, text: '\ufeffü'});
 
@@ -53,7 +53,7 @@ test('the text is written as UTF-8 with its byte order mark', async () => {
 });
 
 test('a failed write rejects with shareFailed and opens no share sheet', async () => {
-  const {FileSystem, Share, shareTextFile} = setUp();
+  const {FileSystem, Share, shareTextFile} = setUpShare();
   FileSystem.writeFile.mockRejectedValue(new Error('ENOSPC'));
 
   await expect(shareTextFile(FILE)).rejects.toMatchObject({
@@ -63,7 +63,7 @@ test('a failed write rejects with shareFailed and opens no share sheet', async (
 });
 
 test('a failed share sheet rejects with shareFailed and its cause', async () => {
-  const {Share, shareTextFile} = setUp();
+  const {Share, shareTextFile} = setUpShare();
   Share.open.mockRejectedValue(new Error('not_available'));
 
   await expect(shareTextFile(FILE)).rejects.toMatchObject({

@@ -1,11 +1,11 @@
 import {createFiles} from '../../src/adapters/files/files';
 import {createShare} from '../../src/adapters/share';
-import {createFakeFileSystem} from './support/fakeFileSystem';
+import {createFakeFileSystem} from './fakeFileSystem';
 
 const OLD_BYTES = Uint8Array.of(1, 2, 3);
 const NEW_BYTES = Uint8Array.of(0xff, 0x00);
 
-const setUp = () => {
+const setUpStoredFiles = () => {
   const FileSystem = createFakeFileSystem();
   return {FileSystem, files: createFiles({DocumentPicker: {}, FileSystem})};
 };
@@ -17,7 +17,7 @@ const failNextWriteHalfway = FileSystem =>
   });
 
 test('a stored file reads back with the same bytes', async () => {
-  const {files} = setUp();
+  const {files} = setUpStoredFiles();
 
   await files.writeStoredFile('package', OLD_BYTES);
 
@@ -25,11 +25,11 @@ test('a stored file reads back with the same bytes', async () => {
 });
 
 test('a file that was never stored reads as null', async () => {
-  expect(await setUp().files.readStoredFile('package')).toBeNull();
+  expect(await setUpStoredFiles().files.readStoredFile('package')).toBeNull();
 });
 
 test('a second write replaces the file', async () => {
-  const {files} = setUp();
+  const {files} = setUpStoredFiles();
   await files.writeStoredFile('package', OLD_BYTES);
 
   await files.writeStoredFile('package', NEW_BYTES);
@@ -38,7 +38,7 @@ test('a second write replaces the file', async () => {
 });
 
 test('a write that fails halfway keeps the previous content', async () => {
-  const {FileSystem, files} = setUp();
+  const {FileSystem, files} = setUpStoredFiles();
   await files.writeStoredFile('package', OLD_BYTES);
   failNextWriteHalfway(FileSystem);
 
@@ -50,7 +50,7 @@ test('a write that fails halfway keeps the previous content', async () => {
 });
 
 test('a write that fails halfway leaves no temporary file', async () => {
-  const {FileSystem, files} = setUp();
+  const {FileSystem, files} = setUpStoredFiles();
   failNextWriteHalfway(FileSystem);
 
   await expect(files.writeStoredFile('package', NEW_BYTES)).rejects.toThrow(
@@ -61,7 +61,7 @@ test('a write that fails halfway leaves no temporary file', async () => {
 });
 
 test('a delete that is called during a write takes effect after it', async () => {
-  const {files} = setUp();
+  const {files} = setUpStoredFiles();
 
   await Promise.all([
     files.writeStoredFile('package', OLD_BYTES),
@@ -73,12 +73,12 @@ test('a delete that is called during a write takes effect after it', async () =>
 
 test('deleting a missing file succeeds', async () => {
   await expect(
-    setUp().files.deleteStoredFile('package'),
+    setUpStoredFiles().files.deleteStoredFile('package'),
   ).resolves.toBeUndefined();
 });
 
 test('stored files are excluded from iOS backups', async () => {
-  const {FileSystem, files} = setUp();
+  const {FileSystem, files} = setUpStoredFiles();
 
   await files.writeStoredFile('package', OLD_BYTES);
 
@@ -88,7 +88,7 @@ test('stored files are excluded from iOS backups', async () => {
 });
 
 test('deleting all files removes stored files, exports and leftover picker copies', async () => {
-  const {FileSystem, files} = setUp();
+  const {FileSystem, files} = setUpStoredFiles();
   const share = createShare({
     FileSystem,
     Share: {open: async () => ({success: true})},
@@ -109,7 +109,7 @@ test('deleting all files removes stored files, exports and leftover picker copie
 });
 
 test("deleting all files keeps the system's own cache entries", async () => {
-  const {FileSystem, files} = setUp();
+  const {FileSystem, files} = setUpStoredFiles();
   FileSystem.files.set('/app/cache/shaders', OLD_BYTES);
 
   await files.deleteAllFiles();

@@ -4,7 +4,7 @@ import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import Dialog from '../../src/views/components/Dialog';
 import DialogProvider from '../../src/views/components/DialogProvider';
 import {DIALOG_DISMISS_MS} from '../../src/views/components/dialogContext';
-import {advanceTime} from '../support/renderApp';
+import {advanceTime} from '../support/renderedTime';
 
 const INSETS = {top: 0, right: 0, bottom: 0, left: 0};
 

@@ -7,7 +7,9 @@ import {createI18n} from '../../src/i18n/createI18n';
 import AppText from '../../src/views/components/AppText';
 import Input from '../../src/views/components/Input';
 import Notice from '../../src/views/components/Notice';
-import {advanceTime, press, renderApp} from '../support/renderApp';
+import {renderApp} from '../support/renderApp';
+import {advanceTime} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 const renderInput = (language, props) =>
   render(

@@ -2,7 +2,8 @@ import {act, screen} from '@testing-library/react-native';
 
 import {projectSaved} from '../../src/redux/projects/projectsSlice';
 import {localDataCleared} from '../../src/redux/localDataCleared';
-import {press, renderApp} from '../support/renderApp';
+import {renderApp} from '../support/renderApp';
+import {press} from '../support/userActions';
 
 // Rendering a project card without a device list throws.
 const UNRENDERABLE_PROJECT = {project: {id: 'broken', name: 'Broken'}};

@@ -1,7 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {toastShown} from '../../src/redux/toast/toastSlice';
-import {advanceTime, press, renderApp} from '../support/renderApp';
+import {renderApp} from '../support/renderApp';
+import {advanceTime} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 test('changing the screen does not prolong a toast', async () => {
   const {store} = await renderApp();

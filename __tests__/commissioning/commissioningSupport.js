@@ -5,19 +5,13 @@ import {
 } from '../../dev/simulator/sampleSite';
 import {DEFAULT_CONFIG} from '../../src/domain/deviceConfig';
 import {findDevice} from '../../src/domain/projectEdits';
-import {connectDevice} from '../../src/redux/connection/connectionThunks';
-import {saveProject} from '../../src/redux/projects/projectThunks';
 import {selectProject} from '../../src/redux/projects/projectsSlice';
-import {advance, settle} from '../connection/sessionSupport';
 import {
   buildProject,
   createMaster,
   createSlave,
-  startStore,
-} from '../projects/projectTestData';
-
-/** Three telemetry periods, so that at least two samples arrive. */
-export const SAMPLE_WAIT_MS = 600;
+} from '../support/projectBuilders';
+import {startConnectedStore} from '../support/testStore';
 
 /** A ConnectedLock for the domain functions. */
 export const buildLock = (config, info) => ({
@@ -43,46 +37,19 @@ export const buildLinkedProject = robotCell =>
   );
 
 /** A store that holds `projects` and is connected to the lock `serial`. */
-export const startConnectedStore = async (
+export const startCommissioningStore = async (
   projects,
   serial = FIRST_SLAVE_SERIAL,
 ) => {
-  const {store, adapters, site} = await startStore();
-  const lock = site.getLock(serial);
-  const runThunk = thunk => settle(Promise.resolve(store.dispatch(thunk)));
-  const connect = async () => {
-    await runThunk(connectDevice({serial, pin: lock.pin}));
-    await advance(SAMPLE_WAIT_MS);
-  };
+  const context = await startConnectedStore({serial, projects});
   const getProject = (projectData = projects[0]) =>
-    selectProject(store.getState(), projectData.project.id);
-
-  for (const projectData of projects) {
-    await runThunk(saveProject(projectData));
-  }
-  await connect();
+    selectProject(context.store.getState(), projectData.project.id);
 
   return {
-    store,
-    adapters,
-    lock,
-    runThunk,
-    connect,
+    ...context,
     getProject,
     getDevice: (deviceId, projectData) =>
       findDevice(getProject(projectData), deviceId),
-    select: selector => selector(store.getState()),
+    connect: () => context.connectLock(context.lock),
   };
-};
-
-/** Opens, closes and locks the gate. `wait` lets telemetry report each. */
-export const operateGate = async (lock, wait = advance) => {
-  await wait(SAMPLE_WAIT_MS);
-  lock.setLockInput(false);
-  lock.setGate('open');
-  await wait(SAMPLE_WAIT_MS);
-  lock.setGate('closed');
-  await wait(SAMPLE_WAIT_MS);
-  lock.setLockInput(true);
-  await wait(SAMPLE_WAIT_MS);
 };

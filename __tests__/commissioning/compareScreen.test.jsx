@@ -6,9 +6,10 @@ import {
 } from '../../dev/simulator/sampleSite';
 import {updateDetails} from '../../src/domain/projectEdits';
 import {selectActiveLink} from '../../src/redux/commissioning/commissioningSlice';
-import {buildProject, createMaster} from '../projects/projectTestData';
-import {renderWithProjects} from '../projects/renderWithProjects';
-import {connectToLock, fill, press, waitForText} from '../support/renderApp';
+import {buildProject, createMaster} from '../support/projectBuilders';
+import {renderConnectedApp} from '../support/renderApp';
+import {waitForText} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
 import {buildLinkedProject} from './commissioningSupport';
 
 /** @param {Object} [options.lockChanges] Applied after the connection has read the lock. */
@@ -16,9 +17,7 @@ const openCompare = async (
   projects,
   {serial = FIRST_SLAVE_SERIAL, lockChanges = {}} = {},
 ) => {
-  const {site, store} = await renderWithProjects(...projects);
-  const lock = site.getLock(serial);
-  await connectToLock(lock);
+  const {lock, store} = await renderConnectedApp({serial, projects});
   lock.setConfig(lockChanges);
   await press('Compare & sync');
   return {lock, getLink: () => selectActiveLink(store.getState())};
@@ -41,7 +40,13 @@ test('a match is not claimed while the lock is out of reach', async () => {
   expect(screen.queryByText('No differences')).toBeNull();
 });
 
-test('Compare reads the lock afresh, and Apply waits for every choice', async () => {
+test('Compare shows a change that was made after connecting', async () => {
+  await openCompare([buildLinkedProject()], {lockChanges: {autoRelock: true}});
+
+  expect(screen.getByText('1 difference')).toBeOnTheScreen();
+});
+
+test('Apply waits for every choice', async () => {
   await openCompare([buildLinkedProject()], {
     lockChanges: {autoRelock: true, releaseDelayMs: 100},
   });

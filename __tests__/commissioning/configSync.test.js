@@ -3,13 +3,13 @@ import {pickConfig} from '../../src/domain/deviceConfig';
 import {findDevice} from '../../src/domain/projectEdits';
 import {createMasterChoice} from '../../src/domain/linking';
 import {applySync} from '../../src/redux/commissioning/syncThunks';
-import {advance} from '../connection/sessionSupport';
-import {buildNetworkProject, buildProject} from '../projects/projectTestData';
+import {SAMPLE_WAIT_MS} from '../support/lockActions';
+import {buildNetworkProject, buildProject} from '../support/projectBuilders';
+import {advanceTimers} from '../support/virtualTime';
 import {
   buildLinkedProject,
   buildLock,
-  SAMPLE_WAIT_MS,
-  startConnectedStore,
+  startCommissioningStore,
 } from './commissioningSupport';
 
 describe('planSync', () => {
@@ -85,7 +85,7 @@ describe('planSync', () => {
 
 describe('applySync', () => {
   const startSync = async plannedChanges => {
-    const context = await startConnectedStore([
+    const context = await startCommissioningStore([
       buildLinkedProject(plannedChanges),
     ]);
     const seenConfig = context.lock.getConfig();
@@ -135,7 +135,7 @@ describe('applySync', () => {
       releaseDelayMs: 500,
     });
     lock.setGate('open');
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     await applyChoices({releaseDelayMs: 'device'});
 

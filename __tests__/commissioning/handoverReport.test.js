@@ -12,8 +12,8 @@ import {
   buildProject,
   createMaster,
   createSlave,
-  startStore,
-} from '../projects/projectTestData';
+} from '../support/projectBuilders';
+import {startStore} from '../support/testStore';
 
 const shareReport = async (projectData, settings = {}) => {
   const {store, adapters} = await startStore();

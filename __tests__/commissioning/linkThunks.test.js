@@ -13,19 +13,25 @@ import {
   linkToPlannedDevice,
   unlinkLock,
 } from '../../src/redux/commissioning/linkThunks';
-import {advance} from '../connection/sessionSupport';
 import {
   buildProject,
   createMaster,
   createSlave,
-} from '../projects/projectTestData';
-import {buildLinkedProject, startConnectedStore} from './commissioningSupport';
+} from '../support/projectBuilders';
+import {advanceTimers} from '../support/virtualTime';
+import {
+  buildLinkedProject,
+  startCommissioningStore,
+} from './commissioningSupport';
 
 /** Connects to the standalone lock with one project of `devices`. */
 const startWithDevices = async (...devices) => {
   const projectData = buildProject(...devices);
   const projectId = projectData.project.id;
-  const context = await startConnectedStore([projectData], STANDALONE_SERIAL);
+  const context = await startCommissioningStore(
+    [projectData],
+    STANDALONE_SERIAL,
+  );
   const linkTo = deviceId =>
     context.runThunk(linkToPlannedDevice({projectId, deviceId}));
   return {...context, projectId, linkTo};
@@ -116,7 +122,7 @@ describe('linking', () => {
       createMaster('Main'),
       createSlave('A', 'Main', 1),
     );
-    const {runThunk, getProject} = await startConnectedStore([projectData]);
+    const {runThunk, getProject} = await startCommissioningStore([projectData]);
 
     const error = await runThunk(
       addLockToProject({
@@ -130,7 +136,7 @@ describe('linking', () => {
   });
 
   test('a project made from a slave gets an unlinked master', async () => {
-    const {runThunk, select} = await startConnectedStore([]);
+    const {runThunk, select} = await startCommissioningStore([]);
     const master = createMasterChoice('New master');
 
     await runThunk(createProjectFromLock({name: 'Line 9', site: '', master}));
@@ -145,7 +151,7 @@ describe('linking', () => {
 describe('several projects that hold the serial', () => {
   const startWithTwoProjects = async () => {
     const projects = [buildLinkedProject(), buildLinkedProject()];
-    const context = await startConnectedStore(projects);
+    const context = await startCommissioningStore(projects);
     return {...context, projectId: projects[1].project.id};
   };
 
@@ -160,7 +166,7 @@ describe('several projects that hold the serial', () => {
     store.dispatch(projectChosen(projectId));
 
     lock.dropLink();
-    await advance(5000);
+    await advanceTimers(5000);
 
     expect(select(selectActiveLink).projectData.project.id).toBe(projectId);
   });

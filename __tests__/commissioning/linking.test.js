@@ -9,7 +9,7 @@ import {
   buildProject,
   createMaster,
   createSlave,
-} from '../projects/projectTestData';
+} from '../support/projectBuilders';
 import {buildLock} from './commissioningSupport';
 
 const listRankedNames = ({devices}, lock, nextDeviceId = null) =>

@@ -20,13 +20,12 @@ import {
   writeDeviceNodeTable,
 } from '../../src/redux/deviceWrite/deviceWriteThunks';
 import {selectProject} from '../../src/redux/projects/projectsSlice';
-import {advance} from '../connection/sessionSupport';
-import {startStore} from '../projects/projectTestData';
+import {operateGate, SAMPLE_WAIT_MS} from '../support/lockActions';
+import {startStore} from '../support/testStore';
+import {advanceTimers} from '../support/virtualTime';
 import {
   buildLinkedProject,
-  operateGate,
-  SAMPLE_WAIT_MS,
-  startConnectedStore,
+  startCommissioningStore,
 } from './commissioningSupport';
 import {SIGN_OFF_FIELDS} from './wizardSupport';
 
@@ -37,16 +36,15 @@ describe('syncState', () => {
       buildLinkedProject({releaseDelayMs: 200}),
     ];
 
-    const {getDevice} = await startConnectedStore(projects);
+    const {getDevice} = await startCommissioningStore(projects);
 
     expect(getDevice('Robot cell', projects[0]).syncState).toBe('synced');
     expect(getDevice('Robot cell', projects[1]).syncState).toBe('unsynced');
   });
 
   test('a differing read makes it unsynced without modifying the project date', async () => {
-    const {lock, runThunk, getProject, getDevice} = await startConnectedStore([
-      buildLinkedProject(),
-    ]);
+    const {lock, runThunk, getProject, getDevice} =
+      await startCommissioningStore([buildLinkedProject()]);
     const {updatedAt} = getProject().project;
     lock.setConfig({autoRelock: true});
 
@@ -57,7 +55,7 @@ describe('syncState', () => {
   });
 
   test('a refused write makes it unsynced although the read-back matches', async () => {
-    const {lock, runThunk, getDevice} = await startConnectedStore([
+    const {lock, runThunk, getDevice} = await startCommissioningStore([
       buildLinkedProject(),
     ]);
     lock.setWriteAckStatus(STATUS.storageFailure);
@@ -68,14 +66,14 @@ describe('syncState', () => {
   });
 
   test('it is stored as unsynced before a write is answered', async () => {
-    const {store, adapters, lock, getProject} = await startConnectedStore([
+    const {store, adapters, lock, getProject} = await startCommissioningStore([
       buildLinkedProject(),
     ]);
     lock.setBehavior({requestDelaysMs: {writeConfig: 2000}});
     store.dispatch(writeDeviceConfig({...lock.getConfig(), autoRelock: true}));
-    await advance(1000);
+    await advanceTimers(1000);
 
-    const restarted = await startStore(adapters);
+    const restarted = await startStore({adapters});
 
     expect(
       findDevice(
@@ -86,11 +84,11 @@ describe('syncState', () => {
   });
 
   test('a write that is never sent leaves it synced', async () => {
-    const {lock, runThunk, getDevice} = await startConnectedStore([
+    const {lock, runThunk, getDevice} = await startCommissioningStore([
       buildLinkedProject(),
     ]);
     lock.setGate('open');
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     await runThunk(writeDeviceConfig({...lock.getConfig(), autoRelock: true}));
 
@@ -104,7 +102,7 @@ describe('a node table write', () => {
 
   /** The master's table is empty, and "Robot cell" holds its planned settings. */
   const getSyncStateAfterWrite = async table => {
-    const {lock, runThunk, getDevice} = await startConnectedStore(
+    const {lock, runThunk, getDevice} = await startCommissioningStore(
       [buildLinkedProject({syncState: 'synced'})],
       MASTER_SERIAL,
     );
@@ -135,7 +133,7 @@ describe('the firmware of a signed-off lock', () => {
       plan,
       findDevice(plan, 'Robot cell'),
     ).commissioning;
-    const context = await startConnectedStore([
+    const context = await startCommissioningStore([
       {...plan, commissioning: [{...record, ...recordChanges}]},
     ]);
     const {lock, connect, getProject} = context;

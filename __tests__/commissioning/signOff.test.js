@@ -18,13 +18,13 @@ import {
 } from '../../src/redux/commissioning/wizardThunks';
 import {saveProject} from '../../src/redux/projects/projectThunks';
 import {selectSettings} from '../../src/redux/settings/settingsSlice';
-import {advance, settle} from '../connection/sessionSupport';
+import {openGateWithStuckOutput, operateGate} from '../support/lockActions';
 import {
   buildNetworkProject,
   buildProject,
   createMaster,
-} from '../projects/projectTestData';
-import {operateGate} from './commissioningSupport';
+} from '../support/projectBuilders';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 import {passTest, SIGN_OFF_FIELDS, startTestStep} from './wizardSupport';
 
 describe('the sign-off', () => {
@@ -76,7 +76,7 @@ describe('the sign-off', () => {
     const {store, getRecords} = await passTest();
     const pressSignOff = () => store.dispatch(signOffDevice(SIGN_OFF_FIELDS));
 
-    await settle(Promise.all([pressSignOff(), pressSignOff()]));
+    await advanceUntilSettled(Promise.all([pressSignOff(), pressSignOff()]));
 
     expect(getRecords()).toHaveLength(1);
   });
@@ -157,9 +157,8 @@ describe('a signed-off lock that fails a later test', () => {
     const context = await passTest();
     await context.signOff();
     context.store.dispatch(openTestStep());
-    context.lock.setBehavior({isOutputStuckOn: true});
-    context.lock.setGate('open');
-    await advance(2000);
+    openGateWithStuckOutput(context.lock);
+    await advanceTimers(2000);
     const getStatus = () =>
       deriveDeviceStatuses(context.getProject(), {})['Robot cell'];
     return {...context, getStatus};

@@ -7,12 +7,15 @@ import {
   wizardStepOpened,
 } from '../../src/redux/commissioning/commissioningSlice';
 import {openTestStep} from '../../src/redux/commissioning/wizardThunks';
-import {advance} from '../connection/sessionSupport';
 import {
-  buildLinkedProject,
+  openGateWithStuckOutput,
   operateGate,
   SAMPLE_WAIT_MS,
-  startConnectedStore,
+} from '../support/lockActions';
+import {advanceTimers} from '../support/virtualTime';
+import {
+  buildLinkedProject,
+  startCommissioningStore,
 } from './commissioningSupport';
 import {passTest, startTestStep} from './wizardSupport';
 
@@ -35,25 +38,25 @@ describe('the functional test', () => {
   });
 
   test('transitions before the first prompt do not count', async () => {
-    const {store, lock, select} = await startConnectedStore([
+    const {store, lock, select} = await startCommissioningStore([
       buildLinkedProject(),
     ]);
     await operateGate(lock);
 
     store.dispatch(openTestStep());
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     expect(select(selectPassedStepCount)).toBe(0);
   });
 
   test('a gate that opens right after the first prompt counts', async () => {
-    const {store, lock, select} = await startConnectedStore([
+    const {store, lock, select} = await startCommissioningStore([
       buildLinkedProject(),
     ]);
     store.dispatch(openTestStep());
 
     lock.setGate('open');
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     expect(select(selectPassedStepCount)).toBe(1);
   });
@@ -62,10 +65,10 @@ describe('the functional test', () => {
     const {lock, select} = await startTestStep();
     lock.setBehavior({isTelemetryPaused: true});
     lock.setGate('open');
-    await advance(1500);
+    await advanceTimers(1500);
 
     lock.setBehavior({isTelemetryPaused: false});
-    await advance(1000);
+    await advanceTimers(1000);
 
     expect(select(selectPassedStepCount)).toBe(0);
   });
@@ -73,10 +76,10 @@ describe('the functional test', () => {
   test('a link loss restarts a running test and says so', async () => {
     const {lock, select} = await startTestStep();
     lock.setGate('open');
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     lock.dropLink();
-    await advance(RECONNECT_WAIT_MS);
+    await advanceTimers(RECONNECT_WAIT_MS);
 
     expect(select(selectPassedStepCount)).toBe(0);
     expect(select(selectRestartReason)).toBe('interrupted');
@@ -86,7 +89,7 @@ describe('the functional test', () => {
     const {lock, select} = await passTest();
 
     lock.dropLink();
-    await advance(RECONNECT_WAIT_MS);
+    await advanceTimers(RECONNECT_WAIT_MS);
 
     expect(select(selectHasTestPassed)).toBe(true);
   });
@@ -113,7 +116,7 @@ describe('the functional test', () => {
     store.dispatch(wizardStepOpened('signOff'));
 
     lock.setFault('E102');
-    await advance(SAMPLE_WAIT_MS);
+    await advanceTimers(SAMPLE_WAIT_MS);
 
     expect(select(selectWizardStep)).toBe('test');
     expect(select(selectRestartReason)).toBe('lockError');
@@ -123,9 +126,8 @@ describe('the functional test', () => {
     const {store, lock, select} = await passTest();
     store.dispatch(wizardStepOpened('signOff'));
 
-    lock.setBehavior({isOutputStuckOn: true});
-    lock.setGate('open');
-    await advance(2000);
+    openGateWithStuckOutput(lock);
+    await advanceTimers(2000);
 
     expect(select(selectWizardStep)).toBe('test');
     expect(select(selectHasTestPassed)).toBe(false);

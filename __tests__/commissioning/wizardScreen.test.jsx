@@ -5,26 +5,22 @@ import {FIRST_SLAVE_SERIAL} from '../../dev/simulator/sampleSite';
 import {findDevice} from '../../src/domain/projectEdits';
 import {STATUS} from '../../src/protocol/constants';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
-import {renderWithProjects} from '../projects/renderWithProjects';
-import {
-  advanceTime,
-  connectToLock,
-  fill,
-  press,
-  waitForText,
-  waitUntil,
-} from '../support/renderApp';
-import {buildLinkedProject, operateGate} from './commissioningSupport';
+import {openGateWithStuckOutput, operateGate} from '../support/lockActions';
+import {renderConnectedApp, renderWithProjects} from '../support/renderApp';
+import {advanceTime, waitForText, waitUntil} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
+import {buildLinkedProject} from './commissioningSupport';
 
 const openWizard = async plannedChanges => {
-  const context = await renderWithProjects(buildLinkedProject(plannedChanges));
-  const lock = context.site.getLock(FIRST_SLAVE_SERIAL);
-  await connectToLock(lock);
+  const app = await renderConnectedApp({
+    serial: FIRST_SLAVE_SERIAL,
+    projects: [buildLinkedProject(plannedChanges)],
+  });
   await press('Commission');
-  return {...context, lock};
+  return app;
 };
 
-const passTest = async lock => {
+const runTestStep = async lock => {
   await press('Continue');
   await operateGate(lock, advanceTime);
   await press('Continue');
@@ -33,7 +29,7 @@ const passTest = async lock => {
 const openSignOff = async () => {
   const context = await openWizard();
   await press('Yes, it blinks');
-  await passTest(context.lock);
+  await runTestStep(context.lock);
   await fill('Technician', 'Sample technician');
   return context;
 };
@@ -82,8 +78,7 @@ describe('the wizard', () => {
     await press('Yes, it blinks');
     await press('Continue');
 
-    lock.setBehavior({isOutputStuckOn: true});
-    lock.setGate('open');
+    openGateWithStuckOutput(lock);
     await waitForText('Test failed');
 
     expect(screen.getByRole('button', {name: 'Repeat test'})).toBeEnabled();
@@ -120,7 +115,7 @@ describe('the wizard', () => {
     await press('Sign off');
 
     await press('Write');
-    await passTest(lock);
+    await runTestStep(lock);
 
     expect(screen.getByDisplayValue('Actuator realigned')).toBeOnTheScreen();
   });

@@ -2,12 +2,11 @@ import {
   openTestStep,
   signOffDevice,
 } from '../../src/redux/commissioning/wizardThunks';
-import {advance} from '../connection/sessionSupport';
+import {operateGate, SAMPLE_WAIT_MS} from '../support/lockActions';
+import {advanceTimers} from '../support/virtualTime';
 import {
   buildLinkedProject,
-  operateGate,
-  SAMPLE_WAIT_MS,
-  startConnectedStore,
+  startCommissioningStore,
 } from './commissioningSupport';
 
 export const SIGN_OFF_FIELDS = {
@@ -19,9 +18,9 @@ export const startTestStep = async (
   projectData = buildLinkedProject(),
   serial,
 ) => {
-  const context = await startConnectedStore([projectData], serial);
+  const context = await startCommissioningStore([projectData], serial);
   context.store.dispatch(openTestStep());
-  await advance(SAMPLE_WAIT_MS);
+  await advanceTimers(SAMPLE_WAIT_MS);
   return {
     ...context,
     signOff: () => context.runThunk(signOffDevice(SIGN_OFF_FIELDS)),

@@ -2,13 +2,15 @@ import {STATUS} from '../../src/protocol/constants';
 import {selectIsLinkUp} from '../../src/redux/connection/connectionSlice';
 import {identifyDevice} from '../../src/redux/connection/connectionThunks';
 import {writeDeviceConfig} from '../../src/redux/deviceWrite/deviceWriteThunks';
-import {connectToMaster, NEW_DELAY_MS, settlePromise} from './writeSupport';
+import {refuseRequests, SAMPLE_WAIT_MS} from '../support/lockActions';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
+import {startWriteStore, NEW_DELAY_MS} from './writeSupport';
 
 const OLD_DELAY_MS = 500;
 
 describe('a config write', () => {
   test('to a secured lock is stored and verified by its read-back', async () => {
-    const {lock, writeConfig} = await connectToMaster();
+    const {lock, writeConfig} = await startWriteStore();
 
     const result = await writeConfig();
 
@@ -21,7 +23,7 @@ describe('a config write', () => {
   });
 
   test('sends an imported name as it is, so that the lock matches the plan', async () => {
-    const {lock, writeConfig} = await connectToMaster();
+    const {lock, writeConfig} = await startWriteStore();
 
     await writeConfig({name: 'Front gate '});
 
@@ -33,7 +35,7 @@ describe('a config write', () => {
     ['an unknown gate state', {gate: 'unknown'}],
     ['an unlocked magnet', {isLockInputOn: false}],
   ])('is not sent with %s', async (_, lockOptions) => {
-    const {writeConfig, countWrites} = await connectToMaster(lockOptions);
+    const {writeConfig, countWrites} = await startWriteStore(lockOptions);
 
     const result = await writeConfig();
 
@@ -41,10 +43,24 @@ describe('a config write', () => {
     expect(countWrites()).toBe(0);
   });
 
+  test.each(['open', 'unknown'])(
+    'is not sent with the gate %s although the magnet reports locked',
+    async gate => {
+      const {lock, writeConfig, countWrites} = await startWriteStore();
+      lock.setBehavior({telemetryOverrides: {gate, magnet: 'locked'}});
+      await advanceTimers(SAMPLE_WAIT_MS);
+
+      const result = await writeConfig();
+
+      expect(result.error.code).toBe('gateNotSecured');
+      expect(countWrites()).toBe(0);
+    },
+  );
+
   test('is not sent when the last secured telemetry is stale', async () => {
-    const {lock, writeConfig, countWrites} = await connectToMaster();
+    const {lock, writeConfig, countWrites} = await startWriteStore();
     lock.setBehavior({isTelemetryPaused: true});
-    await jest.advanceTimersByTimeAsync(1200);
+    await advanceTimers(1200);
 
     const result = await writeConfig();
 
@@ -53,9 +69,9 @@ describe('a config write', () => {
   });
 
   test('is not sent when the gate opens between the press and the send', async () => {
-    const {lock, dispatch, writeConfig, countWrites} = await connectToMaster();
+    const {lock, store, writeConfig, countWrites} = await startWriteStore();
     lock.setBehavior({requestDelaysMs: {identifyDevice: 2000}});
-    dispatch(identifyDevice());
+    store.dispatch(identifyDevice());
     setTimeout(() => lock.setGate('open'), 1000);
 
     const result = await writeConfig();
@@ -68,7 +84,7 @@ describe('a config write', () => {
   });
 
   test('that is refused before sending leaves the lock synced', async () => {
-    const {writeConfig, isUnsynced} = await connectToMaster({gate: 'open'});
+    const {writeConfig, isUnsynced} = await startWriteStore({gate: 'open'});
 
     await writeConfig();
 
@@ -76,7 +92,7 @@ describe('a config write', () => {
   });
 
   test('fails when the gate opens before telemetry reports it', async () => {
-    const {lock, writeConfig} = await connectToMaster();
+    const {lock, writeConfig} = await startWriteStore();
     lock.setGate('open');
 
     const result = await writeConfig();
@@ -89,7 +105,7 @@ describe('a config write', () => {
   });
 
   test('whose acknowledgement is lost is verified by the read-back, not resent', async () => {
-    const {lock, writeConfig, countWrites} = await connectToMaster();
+    const {lock, writeConfig, countWrites} = await startWriteStore();
     lock.setBehavior({writeResponseFault: 'drop'});
 
     const result = await writeConfig();
@@ -99,7 +115,7 @@ describe('a config write', () => {
   });
 
   test('that is lost on its way reports the old values, and is not resent', async () => {
-    const {lock, writeConfig} = await connectToMaster();
+    const {lock, writeConfig} = await startWriteStore();
     const rule = lock.interceptFrames({
       direction: 'toLock',
       name: 'writeConfig',
@@ -116,7 +132,7 @@ describe('a config write', () => {
   });
 
   test('that is acknowledged but stored differently is unsynced', async () => {
-    const {lock, writeConfig, isUnsynced} = await connectToMaster();
+    const {lock, writeConfig, isUnsynced} = await startWriteStore();
     lock.setBehavior({storedConfigOverrides: {lockMode: 'failSafe'}});
 
     const result = await writeConfig();
@@ -129,7 +145,7 @@ describe('a config write', () => {
   });
 
   test('during which the link drops is unsynced', async () => {
-    const {lock, writeConfig, isUnsynced} = await connectToMaster();
+    const {lock, writeConfig, isUnsynced} = await startWriteStore();
     lock.setBehavior({writeResponseFault: 'dropLink'});
 
     const result = await writeConfig();
@@ -142,18 +158,18 @@ describe('a config write', () => {
   });
 
   test('is not repeated after the reconnect', async () => {
-    const {lock, getState, writeConfig, countWrites} = await connectToMaster();
+    const {lock, select, writeConfig, countWrites} = await startWriteStore();
     lock.setBehavior({writeResponseFault: 'dropLink'});
 
     await writeConfig();
 
-    expect(selectIsLinkUp(getState())).toBe(true);
+    expect(select(selectIsLinkUp)).toBe(true);
     expect(countWrites()).toBe(1);
   });
 
   test('that is acknowledged but cannot be read back is not verified', async () => {
-    const {lock, writeConfig} = await connectToMaster();
-    lock.setBehavior({forcedStatuses: {readConfig: STATUS.storageFailure}});
+    const {lock, writeConfig} = await startWriteStore();
+    refuseRequests(lock, 'readConfig');
 
     const result = await writeConfig();
 
@@ -161,11 +177,11 @@ describe('a config write', () => {
   });
 
   test('is sent once for a double press', async () => {
-    const {lock, dispatch, countWrites} = await connectToMaster();
+    const {lock, store, countWrites} = await startWriteStore();
     const writeThunk = writeDeviceConfig(lock.getConfig());
 
-    const results = await settlePromise(
-      Promise.all([dispatch(writeThunk), dispatch(writeThunk)]),
+    const results = await advanceUntilSettled(
+      Promise.all([store.dispatch(writeThunk), store.dispatch(writeThunk)]),
     );
 
     expect(results.map(({status}) => status)).toEqual(['verified', 'ignored']);
@@ -176,7 +192,7 @@ describe('a config write', () => {
     [STATUS.storageFailure, 'writeNotStored'],
     [200, 'writeRejected'],
   ])('with status %p fails although the values match', async (status, code) => {
-    const {lock, writeConfig} = await connectToMaster();
+    const {lock, writeConfig} = await startWriteStore();
     lock.setWriteAckStatus(status);
 
     const result = await writeConfig({});
@@ -188,7 +204,7 @@ describe('a config write', () => {
   });
 
   test('that is verified ends the unsynced state', async () => {
-    const {lock, writeConfig, isUnsynced} = await connectToMaster();
+    const {lock, writeConfig, isUnsynced} = await startWriteStore();
     lock.setWriteAckStatus(STATUS.storageFailure);
     await writeConfig();
     lock.setWriteAckStatus(STATUS.ok);
@@ -199,7 +215,7 @@ describe('a config write', () => {
   });
 
   test('is not sent with a limit outside the range of the lock', async () => {
-    const {writeConfig, countWrites} = await connectToMaster({maxVoltageV: 29});
+    const {writeConfig, countWrites} = await startWriteStore({maxVoltageV: 29});
 
     const result = await writeConfig({overVoltageV: 29.5});
 
@@ -208,9 +224,9 @@ describe('a config write', () => {
   });
 
   test('is refused while the link is down, and not sent after the reconnect', async () => {
-    const {lock, writeConfig, countWrites} = await connectToMaster();
+    const {lock, writeConfig, countWrites} = await startWriteStore();
     lock.dropLink();
-    await jest.advanceTimersByTimeAsync(500);
+    await advanceTimers(500);
 
     const result = await writeConfig();
 

@@ -3,7 +3,7 @@ import {
   FIRST_SLAVE_SERIAL,
   SECOND_SLAVE_SERIAL,
 } from '../../dev/simulator/sampleSite';
-import {connectToMaster} from './writeSupport';
+import {startWriteStore} from './writeSupport';
 
 const NEW_TABLE = [
   {serial: FIRST_SLAVE_SERIAL, nodeAddress: 5},
@@ -12,7 +12,7 @@ const NEW_TABLE = [
 
 describe('a node table write', () => {
   test('replaces the table of the master and is verified', async () => {
-    const {lock, writeTable} = await connectToMaster();
+    const {lock, writeTable} = await startWriteStore();
 
     const result = await writeTable(NEW_TABLE);
 
@@ -21,7 +21,7 @@ describe('a node table write', () => {
   });
 
   test('is not sent while the gate of the master is open', async () => {
-    const {writeTable, countWrites} = await connectToMaster({gate: 'open'});
+    const {writeTable, countWrites} = await startWriteStore({gate: 'open'});
 
     const result = await writeTable(NEW_TABLE);
 
@@ -30,7 +30,7 @@ describe('a node table write', () => {
   });
 
   test('fails while the gate of a changed slave is open', async () => {
-    const {site, writeTable} = await connectToMaster();
+    const {site, writeTable} = await startWriteStore();
     site.getLock(SECOND_SLAVE_SERIAL).setGate('open');
 
     const result = await writeTable(NEW_TABLE);
@@ -39,7 +39,7 @@ describe('a node table write', () => {
   });
 
   test('that is acknowledged but ignored names the differing nodes', async () => {
-    const {lock, writeTable, isUnsynced} = await connectToMaster();
+    const {lock, writeTable, isUnsynced} = await startWriteStore();
     lock.setBehavior({isNetworkWriteIgnored: true});
 
     const result = await writeTable(NEW_TABLE);
@@ -53,7 +53,7 @@ describe('a node table write', () => {
   });
 
   test('is not sent without a slave', async () => {
-    const {writeTable, countWrites} = await connectToMaster();
+    const {writeTable, countWrites} = await startWriteStore();
 
     const result = await writeTable([]);
 

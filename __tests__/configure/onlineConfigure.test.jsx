@@ -4,8 +4,10 @@ import {createSampleSiteProject} from '../../dev/sampleProjects';
 import {STATUS} from '../../src/protocol/constants';
 import {disconnectDevice} from '../../src/redux/connection/connectionThunks';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
-import {advanceTime, fill, press, waitForText} from '../support/renderApp';
-import {changeSite, openOnMaster, writeAndWait} from './openScreens';
+import {openOnMaster, writeAndWait} from '../support/configureScreens';
+import {refuseRequests} from '../support/lockActions';
+import {advanceTime, changeSite, waitForText} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
 
 const RECONNECT_MS = 5000;
 const VERIFIED_TEXT = 'Written and verified';
@@ -142,7 +144,7 @@ test('after a link drop during a write, the reconnect reports what the lock hold
 
 test('without a read-back, no field claims a value for the lock', async () => {
   const {lock} = await openWithEdit();
-  lock.setBehavior({forcedStatuses: {readConfig: STATUS.storageFailure}});
+  refuseRequests(lock, 'readConfig');
 
   await writeAndWait('Read the lock again');
 
@@ -151,7 +153,7 @@ test('without a read-back, no field claims a value for the lock', async () => {
 
 test('reading the lock again reports a failed read', async () => {
   const {lock} = await openWithEdit();
-  lock.setBehavior({forcedStatuses: {readConfig: STATUS.storageFailure}});
+  refuseRequests(lock, 'readConfig');
   await writeAndWait('Read the lock again');
 
   await press('Read the lock again');

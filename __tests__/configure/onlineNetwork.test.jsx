@@ -6,10 +6,11 @@ import {
   FIRST_SLAVE_SERIAL,
   SECOND_SLAVE_SERIAL,
 } from '../../dev/simulator/sampleSite';
-import {STATUS} from '../../src/protocol/constants';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
-import {advanceTime, fill, press, waitForText} from '../support/renderApp';
-import {changeSite, openOnMaster, writeAndWait} from './openScreens';
+import {openOnMaster, writeAndWait} from '../support/configureScreens';
+import {refuseRequests} from '../support/lockActions';
+import {advanceTime, changeSite, waitForText} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
 
 const VERIFIED_TEXT = 'Written and verified';
 
@@ -28,9 +29,7 @@ test('the state of a slave follows its gate', async () => {
 test('node states read "No data" when the master stops answering the poll', async () => {
   const {lock} = await openNetwork();
 
-  await changeSite(() =>
-    lock.setBehavior({forcedStatuses: {readNetwork: STATUS.storageFailure}}),
-  );
+  await changeSite(() => refuseRequests(lock, 'readNetwork'));
   await advanceTime(400);
 
   expect(screen.getAllByText('No data')).toHaveLength(3);
@@ -38,6 +37,7 @@ test('node states read "No data" when the master stops answering the poll', asyn
 
 test('nothing reads "Secured" after a link drop', async () => {
   const {lock} = await openNetwork();
+  expect(screen.getAllByText('Secured')).toHaveLength(3);
 
   await changeSite(() => lock.dropLink());
 
@@ -125,9 +125,7 @@ test('a read-back mismatch lists the held and the sent address', async () => {
 test('a table is not written while the master cannot be read', async () => {
   const {lock} = await openNetwork();
   await fill('Address of Robot cell', '5');
-  await changeSite(() =>
-    lock.setBehavior({forcedStatuses: {readNetwork: STATUS.storageFailure}}),
-  );
+  await changeSite(() => refuseRequests(lock, 'readNetwork'));
 
   await press('Write');
 

@@ -3,8 +3,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFullLineProject} from '../../dev/sampleProjects';
 import {selectDraft} from '../../src/redux/projects/draftSlice';
 import {settingsChanged} from '../../src/redux/settings/settingsSlice';
-import {fill, press} from '../support/renderApp';
-import {openProject} from './openScreens';
+import {openProject} from '../support/configureScreens';
+import {fill, press} from '../support/userActions';
 
 const openDevice = async name => {
   const context = await openProject();

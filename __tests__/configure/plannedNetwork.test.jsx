@@ -7,9 +7,9 @@ import {
 import {createProject} from '../../src/domain/project';
 import {addDevice} from '../../src/domain/projectEdits';
 import {selectHasDraftEdits} from '../../src/redux/projects/draftSlice';
-import {buildProject, createMaster} from '../projects/projectTestData';
-import {fill, press} from '../support/renderApp';
-import {openProject} from './openScreens';
+import {openProject} from '../support/configureScreens';
+import {buildProject, createMaster} from '../support/projectBuilders';
+import {fill, press} from '../support/userActions';
 
 const openNetwork = async projectData => {
   const context = await openProject(projectData);

@@ -5,12 +5,11 @@ import {
   STANDALONE_SERIAL,
 } from '../../dev/simulator/sampleSite';
 import {
-  advance,
   connectTestSession,
   createTestSession,
   recordEvents,
-  settle,
-} from './sessionSupport';
+} from '../support/testSession';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const WRONG_PIN = '9999';
 
@@ -94,7 +93,7 @@ test('of two locks with the same name, only the chosen one receives the PIN', as
 test('a lock that answers with another serial receives no PIN and no frame', async () => {
   const {lock, deviceLink, connect} = createTestSession();
   deviceLink.scan(() => {});
-  await advance(200);
+  await advanceTimers(200);
   lock.update({serial: 'SL999999'});
 
   await expect(connect()).rejects.toMatchObject({
@@ -197,14 +196,14 @@ test.each([0, 50, 150, 250, 330, 400, 450, 500, 560])(
   async elapsedMs => {
     const {site, lock, session} = createTestSession();
     const attempt = session.connect({serial: lock.serial, pin: lock.pin});
-    await advance(elapsedMs);
+    await advanceTimers(elapsedMs);
 
     session.disconnect();
 
-    await expect(settle(attempt)).rejects.toMatchObject({
+    await expect(advanceUntilSettled(attempt)).rejects.toMatchObject({
       code: 'connectCancelled',
     });
-    await advance(0);
+    await advanceTimers(0);
     expect(site.getOpenResourceCounts()).toMatchObject({
       scans: 0,
       connections: 0,
@@ -217,10 +216,10 @@ test('a native connect that succeeds after the cancellation is closed again', as
   const {site, lock, session} = createTestSession();
   site.phone.interceptCalls({name: 'connect', action: 'delay', delayMs: 1000});
   session.connect({serial: lock.serial, pin: lock.pin}).catch(() => {});
-  await advance(500);
+  await advanceTimers(500);
 
   session.disconnect();
-  await advance(2000);
+  await advanceTimers(2000);
 
   expect(lock.isConnected()).toBe(false);
 });
@@ -229,7 +228,7 @@ test('connecting to another lock ends the first session', async () => {
   const {lock, session} = await connectTestSession();
   const endings = recordEvents(session, 'ended');
 
-  await settle(
+  await advanceUntilSettled(
     session.connect({serial: STANDALONE_SERIAL, pin: STANDALONE_PIN}),
   );
 

@@ -1,23 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
-import {
-  connectToLock,
-  fill,
-  press,
-  renderApp,
-  waitForText,
-} from '../support/renderApp';
-
-const openDashboard = async () => {
-  const {site} = await renderApp();
-  const lock = site.getLock(MASTER_SERIAL);
-  await connectToLock(lock);
-  return {site, lock};
-};
+import {renderConnectedApp} from '../support/renderApp';
+import {waitForText} from '../support/renderedTime';
+import {fill, press} from '../support/userActions';
 
 test('a dropped link shows the retry count, then Connected again', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
 
   await act(async () => lock.dropLink());
 
@@ -26,7 +14,7 @@ test('a dropped link shows the retry count, then Connected again', async () => {
 });
 
 test('after three retries, "Connection lost" offers Reconnect', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
   await act(async () => lock.setInRange(false));
   await waitForText('Connection lost', 40000);
   lock.setInRange(true);
@@ -37,7 +25,7 @@ test('after three retries, "Connection lost" offers Reconnect', async () => {
 });
 
 test('bad frames show "Weak link"', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
 
   lock.setBehavior({corruptEveryNthTelemetry: 4});
 
@@ -45,7 +33,7 @@ test('bad frames show "Weak link"', async () => {
 });
 
 test('switching Bluetooth off says so', async () => {
-  const {site} = await openDashboard();
+  const {site} = await renderConnectedApp();
 
   await act(async () => site.phone.setAdapterState('PoweredOff'));
 
@@ -53,7 +41,7 @@ test('switching Bluetooth off says so', async () => {
 });
 
 test('a refused remembered PIN asks for the PIN and reconnects with it', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
   lock.update({pin: '5555'});
   await act(async () => lock.dropLink());
   await waitForText(/needs its PIN again/);
@@ -65,7 +53,7 @@ test('a refused remembered PIN asks for the PIN and reconnects with it', async (
 });
 
 test('a dismissed PIN dialog opens again from the banner', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
   lock.update({pin: '5555'});
   await act(async () => lock.dropLink());
   await waitForText('Enter device PIN');
@@ -77,7 +65,7 @@ test('a dismissed PIN dialog opens again from the banner', async () => {
 });
 
 test('a lost bond explains "Forget this device"', async () => {
-  const {lock} = await openDashboard();
+  const {lock} = await renderConnectedApp();
   lock.setBehavior({pairing: 'bondLost'});
 
   await act(async () => lock.dropLink());

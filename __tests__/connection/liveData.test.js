@@ -1,10 +1,7 @@
-import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
 import {
   STANDALONE_PIN,
   STANDALONE_SERIAL,
-  createSampleSite,
 } from '../../dev/simulator/sampleSite';
-import {createMemoryAdapters} from '../../dev/standIns/createMemoryAdapters';
 import {FRAME_TYPE} from '../../src/protocol/constants';
 import {
   selectBadFrameCount,
@@ -22,45 +19,23 @@ import {
   selectLiveTelemetry,
   selectTelemetrySamples,
 } from '../../src/redux/connection/telemetrySlice';
-import {createAppStore} from '../../src/redux/createAppStore';
-import {startApp} from '../../src/redux/startApp';
-import {advance, connectTestSession, settle} from './sessionSupport';
+import {connectTestSession} from '../support/testSession';
+import {startConnectedStore} from '../support/testStore';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const LOCKED_TELEMETRY = {
   type: FRAME_TYPE.telemetry,
   payload: Uint8Array.of(1, 0, 0, 1, 0x24, 0x5e, 0, 0x1f, 0),
 };
 
-const connectTestStore = async () => {
-  const site = createSampleSite();
-  const [lock] = site.locks;
-  const adapters = createMemoryAdapters({phone: site.phone});
-  const store = createAppStore({
-    ...adapters,
-    deviceLink: createFakeDeviceLink(site),
-  });
-  await store.dispatch(startApp());
-  await settle(
-    store.dispatch(connectDevice({serial: lock.serial, pin: lock.pin})),
-  );
-  await advance(400);
-  return {
-    site,
-    lock,
-    adapters,
-    store,
-    select: selector => selector(store.getState()),
-  };
-};
-
 const suspendTimers = durationMs => jest.setSystemTime(Date.now() + durationMs);
 
 describe('telemetry', () => {
   test('a sample carries the serial and the values of the lock', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
 
     lock.setGate('open');
-    await advance(300);
+    await advanceTimers(300);
 
     expect(select(selectLiveTelemetry)).toMatchObject({
       serial: lock.serial,
@@ -69,9 +44,9 @@ describe('telemetry', () => {
   });
 
   test('the store keeps the newest 600 samples', async () => {
-    const {select} = await connectTestStore();
+    const {select} = await startConnectedStore();
 
-    await advance(130000);
+    await advanceTimers(130000);
 
     const samples = select(selectTelemetrySamples);
     expect(samples).toHaveLength(600);
@@ -79,34 +54,34 @@ describe('telemetry', () => {
   });
 
   test('the live sample expires exactly 1 s after it arrived', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
     lock.setBehavior({isTelemetryPaused: true});
-    await advance(100);
+    await advanceTimers(100);
 
-    await advance(select(selectLastSampleTime) + 999 - Date.now());
+    await advanceTimers(select(selectLastSampleTime) + 999 - Date.now());
     expect(select(selectLiveTelemetry)).not.toBeNull();
 
-    await advance(1);
+    await advanceTimers(1);
     expect(select(selectLiveTelemetry)).toBeNull();
     expect(select(selectBannerState)).toBe('noData');
   });
 
   test('data is live again when telemetry resumes', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
     lock.setBehavior({isTelemetryPaused: true});
-    await advance(3000);
+    await advanceTimers(3000);
 
     lock.setBehavior({isTelemetryPaused: false});
-    await advance(500);
+    await advanceTimers(500);
 
     expect(select(selectLiveTelemetry)).not.toBeNull();
   });
 
   test('a link drop ends the live data at once', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
 
     lock.dropLink();
-    await advance(0);
+    await advanceTimers(0);
 
     expect(select(selectLiveTelemetry)).toBeNull();
   });
@@ -128,9 +103,9 @@ describe('telemetry', () => {
   });
 
   test('returning from the background shows no sample from before', async () => {
-    const {adapters, select} = await connectTestStore();
+    const {adapters, select} = await startConnectedStore();
     adapters.appState.setActive(false);
-    await advance(400);
+    await advanceTimers(400);
     suspendTimers(60000);
 
     adapters.appState.setActive(true);
@@ -139,37 +114,37 @@ describe('telemetry', () => {
   });
 
   test('frames that queued up during a suspension never become live', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
     lock.setBehavior({isTelemetryPaused: true});
-    await advance(100);
+    await advanceTimers(100);
     const lastSampleTime = select(selectLastSampleTime);
     suspendTimers(60000);
 
     for (let frameCount = 0; frameCount < 30; frameCount += 1) {
       lock.sendFrame(LOCKED_TELEMETRY);
     }
-    await advance(300);
+    await advanceTimers(300);
 
     expect(select(selectLiveTelemetry)).toBeNull();
     expect(select(selectLastSampleTime)).toBe(lastSampleTime);
   });
 
   test('samples of one lock never appear under another', async () => {
-    const {store, select} = await connectTestStore();
+    const {store, select} = await startConnectedStore();
 
-    await settle(
+    await advanceUntilSettled(
       store.dispatch(
         connectDevice({serial: STANDALONE_SERIAL, pin: STANDALONE_PIN}),
       ),
     );
-    await advance(1000);
+    await advanceTimers(1000);
 
     const serials = select(selectTelemetrySamples).map(({serial}) => serial);
     expect(new Set(serials)).toEqual(new Set([STANDALONE_SERIAL]));
   });
 
   test('disconnecting removes the data of the lock', async () => {
-    const {store, select} = await connectTestStore();
+    const {store, select} = await startConnectedStore();
 
     store.dispatch(disconnectDevice());
 
@@ -180,30 +155,30 @@ describe('telemetry', () => {
 
 describe('link quality', () => {
   test('10% bad frames make the link weak', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
 
     lock.setBehavior({corruptEveryNthTelemetry: 10});
-    await advance(10000);
+    await advanceTimers(10000);
 
     expect(select(selectBannerState)).toBe('weakLink');
   });
 
   test('4% bad frames are counted but do not make the link weak', async () => {
-    const {lock, select} = await connectTestStore();
-    await advance(10000);
+    const {lock, select} = await startConnectedStore();
+    await advanceTimers(10000);
 
     lock.setBehavior({corruptEveryNthTelemetry: 25});
-    await advance(20000);
+    await advanceTimers(20000);
 
     expect(select(selectBadFrameCount)).toBe(4);
     expect(select(selectIsLinkWeak)).toBe(false);
   });
 
   test('fewer than 20 frames never make the link weak', async () => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
 
     lock.setBehavior({corruptEveryNthTelemetry: 2});
-    await advance(2000);
+    await advanceTimers(2000);
 
     expect(select(selectIsLinkWeak)).toBe(false);
   });
@@ -212,12 +187,12 @@ describe('link quality', () => {
     ['good frames', {corruptEveryNthTelemetry: 0}],
     ['no frames', {isTelemetryPaused: true}],
   ])('a weak link clears after 10 s of %s', async (_, behavior) => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
     lock.setBehavior({corruptEveryNthTelemetry: 2});
-    await advance(10000);
+    await advanceTimers(10000);
 
     lock.setBehavior(behavior);
-    await advance(10000);
+    await advanceTimers(10000);
 
     expect(select(selectIsLinkWeak)).toBe(false);
   });
@@ -226,18 +201,20 @@ describe('link quality', () => {
     ['an out-of-range enum', FRAME_TYPE.telemetry, 1],
     ['an unknown type', 0x7f, 0],
   ])('a frame with %s (type %i) counts as %i bad', async (_, type, count) => {
-    const {lock, select} = await connectTestStore();
+    const {lock, select} = await startConnectedStore();
 
     lock.sendFrame({type, payload: new Uint8Array(9).fill(9)});
-    await advance(100);
+    await advanceTimers(100);
 
     expect(select(selectBadFrameCount)).toBe(count);
   });
 });
 
 test('identifyDevice makes the lock blink', async () => {
-  const {lock, store} = await connectTestStore();
+  const {lock, store} = await startConnectedStore();
 
-  expect(await settle(store.dispatch(identifyDevice()))).toBeNull();
+  expect(
+    await advanceUntilSettled(store.dispatch(identifyDevice())),
+  ).toBeNull();
   expect(lock.isIdentifying()).toBe(true);
 });

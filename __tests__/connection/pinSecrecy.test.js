@@ -11,7 +11,8 @@ import {submitPin} from '../../src/redux/connection/connectionThunks';
 import {initializeConnection} from '../../src/redux/connection/initializeConnection';
 import {scanSlice} from '../../src/redux/connection/scanSlice';
 import {telemetrySlice} from '../../src/redux/connection/telemetrySlice';
-import {advance, createTestSession, settle} from './sessionSupport';
+import {createTestSession} from '../support/testSession';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const WRONG_PIN = '13579135';
 const NEW_PIN = '86428642';
@@ -41,12 +42,12 @@ test('no PIN enters an action or the state across connects and reconnects', asyn
   const {lock, store, actions} = createLoggingStore();
   const firstPin = lock.pin;
 
-  await settle(store.dispatch(submitPin(WRONG_PIN)));
-  await settle(store.dispatch(submitPin(firstPin)));
+  await advanceUntilSettled(store.dispatch(submitPin(WRONG_PIN)));
+  await advanceUntilSettled(store.dispatch(submitPin(firstPin)));
   lock.update({pin: NEW_PIN});
   lock.dropLink();
-  await advance(3000);
-  await settle(store.dispatch(submitPin(NEW_PIN)));
+  await advanceTimers(3000);
+  await advanceUntilSettled(store.dispatch(submitPin(NEW_PIN)));
 
   expect(lock.isAuthenticated()).toBe(true);
   expect(JSON.stringify([actions, store.getState()])).not.toMatch(
@@ -58,9 +59,9 @@ test('submitting twice spends one PIN attempt', async () => {
   const {lock, store} = createLoggingStore();
 
   store.dispatch(submitPin(WRONG_PIN));
-  await advance(450);
+  await advanceTimers(450);
   store.dispatch(submitPin(WRONG_PIN));
-  await advance(3000);
+  await advanceTimers(3000);
 
   expect(lock.getReceivedPins()).toHaveLength(1);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import {advance, connectTestSession} from './sessionSupport';
+import {connectTestSession} from '../support/testSession';
+import {advanceTimers} from '../support/virtualTime';
 
 const RUN_OPTIONS = {seed: 20270111, numRuns: 150};
 
@@ -37,7 +38,7 @@ const checkSequences = assertInvariant =>
       const context = await connectTestSession();
       for (const [name, delayMs] of steps) {
         OPERATIONS[name](context);
-        await advance(delayMs);
+        await advanceTimers(delayMs);
       }
       await assertInvariant(context);
     }),
@@ -53,7 +54,7 @@ test('the session comes to rest connected or lost, in agreement with the lock', 
   checkSequences(async ({lock, session, getState}) => {
     session.endUpdate();
 
-    await advance(45000);
+    await advanceTimers(45000);
 
     expect(getState().status).toBe(
       lock.isAuthenticated() ? 'connected' : 'lost',
@@ -66,7 +67,7 @@ test('disconnecting leaves no connection, monitor or timer', () =>
 
     session.disconnect();
     lock.dispose();
-    await advance(0);
+    await advanceTimers(0);
 
     expect(site.getOpenResourceCounts()).toMatchObject({
       connections: 0,

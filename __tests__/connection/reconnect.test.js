@@ -3,12 +3,11 @@ import {MASTER_PIN, createSampleSite} from '../../dev/simulator/sampleSite';
 import {createBleDeviceLink} from '../../src/adapters/bleDeviceLink';
 import {createDeviceSession} from '../../src/device/deviceSession';
 import {
-  advance,
   connectTestSession,
   countCalls,
   recordEvents,
-  settle,
-} from './sessionSupport';
+} from '../support/testSession';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const NEW_PIN = '87654321';
 // The adapter state listener lasts as long as the BleManager.
@@ -20,7 +19,7 @@ describe('after a link drop', () => {
     const connections = recordEvents(session, 'connected');
 
     lock.dropLink();
-    await advance(3000);
+    await advanceTimers(3000);
 
     expect(connections).toMatchObject([{isReconnect: true}]);
     expect(countCalls(site, 'scan')).toBe(1);
@@ -31,7 +30,7 @@ describe('after a link drop', () => {
     const linkDowns = recordEvents(session, 'linkDown');
 
     lock.dropLink();
-    await advance(0);
+    await advanceTimers(0);
 
     expect(linkDowns).toHaveLength(1);
   });
@@ -48,7 +47,7 @@ describe('after a link drop', () => {
     });
 
     lock.dropLink();
-    await advance(60000);
+    await advanceTimers(60000);
 
     expect(retryTimes).toEqual([2000, 4000, 6000]);
     expect(getState().status).toBe('lost');
@@ -57,10 +56,10 @@ describe('after a link drop', () => {
   test('Reconnect after a lost connection uses the remembered PIN', async () => {
     const {lock, session} = await connectTestSession();
     lock.dropLink(40000);
-    await advance(40000);
+    await advanceTimers(40000);
 
     session.resumeReconnecting();
-    await advance(1000);
+    await advanceTimers(1000);
 
     expect(session.isConnected()).toBe(true);
   });
@@ -74,7 +73,7 @@ describe('after a link drop', () => {
     lock.setBehavior({disconnectError});
 
     lock.dropLink();
-    await advance(3000);
+    await advanceTimers(3000);
 
     expect(session.isConnected()).toBe(true);
     expect(prompts).toEqual([]);
@@ -85,7 +84,7 @@ describe('after a link drop', () => {
     lock.setBehavior({pairing: 'bondLost'});
 
     lock.dropLink();
-    await advance(60000);
+    await advanceTimers(60000);
 
     expect(countCalls(site, 'connect')).toBe(2);
     expect(getState()).toMatchObject({
@@ -99,7 +98,7 @@ describe('after a link drop', () => {
 
     lock.dropLink();
     lock.update({serial: 'SL999999'});
-    await advance(60000);
+    await advanceTimers(60000);
 
     expect(lock.getReceivedPins()).toHaveLength(1);
     expect(getState().status).toBe('lost');
@@ -111,10 +110,10 @@ describe('after a link drop', () => {
   ])('while %s, Bluetooth off leaves nothing running', async (_, elapsedMs) => {
     const {site, lock, getState} = await connectTestSession();
     lock.dropLink(Infinity);
-    await advance(elapsedMs);
+    await advanceTimers(elapsedMs);
 
     site.phone.setAdapterState('PoweredOff');
-    await advance(0);
+    await advanceTimers(0);
 
     expect(getState().error.code).toBe('bluetoothOff');
     expect(site.getOpenResourceCounts()).toEqual(IDLE_RESOURCES);
@@ -127,10 +126,10 @@ describe('after a link drop', () => {
   ])('while %s, disconnecting leaves nothing running', async (_, elapsedMs) => {
     const {site, lock, session, getState} = await connectTestSession();
     lock.dropLink(Infinity);
-    await advance(elapsedMs);
+    await advanceTimers(elapsedMs);
 
     session.disconnect();
-    await advance(0);
+    await advanceTimers(0);
 
     expect(getState().status).toBe('disconnected');
     expect(site.getOpenResourceCounts()).toEqual(IDLE_RESOURCES);
@@ -143,7 +142,7 @@ describe('the remembered PIN', () => {
     const context = await connectTestSession();
     context.lock.update({pin: NEW_PIN});
     context.lock.dropLink();
-    await advance(60000);
+    await advanceTimers(60000);
     return context;
   };
 
@@ -151,7 +150,7 @@ describe('the remembered PIN', () => {
     const {lock, session, getState} = await connectAndChangePin();
 
     session.resumeReconnecting();
-    await advance(60000);
+    await advanceTimers(60000);
 
     expect(lock.getReceivedPins()).toEqual([MASTER_PIN, MASTER_PIN]);
     expect(getState().error.code).toBe('pinRequired');
@@ -162,7 +161,7 @@ describe('the remembered PIN', () => {
 
     lock.dropLink();
     lock.update({remainingAttemptCount: 2});
-    await advance(60000);
+    await advanceTimers(60000);
 
     expect(lock.getReceivedPins()).toHaveLength(1);
     expect(getState().error.code).toBe('pinRequired');
@@ -170,10 +169,10 @@ describe('the remembered PIN', () => {
 
   test('is replaced by the PIN that the user enters', async () => {
     const {lock, session} = await connectAndChangePin();
-    await settle(session.reconnectWithPin(NEW_PIN));
+    await advanceUntilSettled(session.reconnectWithPin(NEW_PIN));
 
     lock.dropLink();
-    await advance(3000);
+    await advanceTimers(3000);
 
     expect(session.isConnected()).toBe(true);
   });
@@ -190,9 +189,11 @@ describe('a late native callback', () => {
     const session = createDeviceSession({
       deviceLink: createBleDeviceLink({createBleManager: () => manager}),
     });
-    await settle(session.connect({serial: lock.serial, pin: lock.pin}));
+    await advanceUntilSettled(
+      session.connect({serial: lock.serial, pin: lock.pin}),
+    );
     lock.dropLink();
-    await advance(3000);
+    await advanceTimers(3000);
     return {
       session,
       monitorListeners: monitor.mock.calls.map(call => call[3]),
@@ -220,7 +221,7 @@ describe('a late native callback', () => {
     const {session, disconnectListeners} = await reconnectAndKeepListeners();
 
     disconnectListeners.forEach(listener => listener(null));
-    await advance(0);
+    await advanceTimers(0);
 
     expect(session.isConnected()).toBe(true);
   });

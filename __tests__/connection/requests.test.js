@@ -1,11 +1,10 @@
 import {NEWEST_SEQ, STATUS} from '../../src/protocol/constants';
 import {
-  advance,
   connectTestSession,
   createTestSession,
   recordEvents,
-  settle,
-} from './sessionSupport';
+} from '../support/testSession';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const getErrorCode = promise =>
   promise.then(
@@ -19,7 +18,7 @@ const interceptResponse = (lock, name, rule) =>
 test('a request resolves with the fields of its response', async () => {
   const {lock, session} = await connectTestSession();
 
-  const counters = await settle(session.request('readCounters'));
+  const counters = await advanceUntilSettled(session.request('readCounters'));
 
   expect(counters).toEqual(lock.getCounters());
 });
@@ -36,10 +35,10 @@ test('a second request is not sent while the first is unanswered', async () => {
 
   session.request('readCounters');
   const secondRequest = session.request('readNetwork');
-  await advance(1500);
+  await advanceTimers(1500);
   expect(lock.getReceivedFrameCount('readNetwork')).toBe(0);
 
-  await settle(secondRequest);
+  await advanceUntilSettled(secondRequest);
   expect(lock.getReceivedFrameCount('readNetwork')).toBe(1);
 });
 
@@ -50,20 +49,22 @@ test('an unanswered request times out after 3 s and is not sent again', async ()
 
   const request = session.request('writeConfig', lock.getConfig());
 
-  expect(await getErrorCode(settle(request))).toBe('requestTimeout');
+  expect(await getErrorCode(advanceUntilSettled(request))).toBe(
+    'requestTimeout',
+  );
   expect(Date.now() - startTime).toBe(3000);
-  await advance(10000);
+  await advanceTimers(10000);
   expect(lock.getReceivedFrameCount('writeConfig')).toBe(1);
 });
 
 test('a response that arrives after its timeout is not matched to the next request', async () => {
   const {lock, session} = await connectTestSession();
   interceptResponse(lock, 'readCounters', {action: 'delay', delayMs: 3500});
-  await getErrorCode(settle(session.request('readCounters')));
+  await getErrorCode(advanceUntilSettled(session.request('readCounters')));
   lock.setCounters({runtimeH: 7});
   interceptResponse(lock, 'readCounters', {action: 'delay', delayMs: 1500});
 
-  const counters = await settle(session.request('readCounters'));
+  const counters = await advanceUntilSettled(session.request('readCounters'));
 
   expect(counters.runtimeH).toBe(7);
 });
@@ -74,7 +75,7 @@ test('inProgress responses keep a 25 s request alive', async () => {
 
   const request = session.request('readCounters');
 
-  expect(await getErrorCode(settle(request))).toBeNull();
+  expect(await getErrorCode(advanceUntilSettled(request))).toBeNull();
 });
 
 test('inProgress responses extend a request to at most 60 s', async () => {
@@ -84,7 +85,9 @@ test('inProgress responses extend a request to at most 60 s', async () => {
 
   const request = session.request('readCounters');
 
-  expect(await getErrorCode(settle(request))).toBe('requestTimeout');
+  expect(await getErrorCode(advanceUntilSettled(request))).toBe(
+    'requestTimeout',
+  );
   expect(Date.now() - startTime).toBe(60000);
 });
 
@@ -95,7 +98,9 @@ test.each([
   const {lock, session} = await connectTestSession();
   lock.setBehavior({forcedStatuses: {readCounters: status}});
 
-  await expect(settle(session.request('readCounters'))).rejects.toMatchObject({
+  await expect(
+    advanceUntilSettled(session.request('readCounters')),
+  ).rejects.toMatchObject({
     code: 'deviceRefused',
     params: {request: 'readCounters', status, statusName},
   });
@@ -114,7 +119,7 @@ test('beforeSend runs when the request leaves the queue, and can cancel it', asy
   });
 
   expect(beforeSend).not.toHaveBeenCalled();
-  await expect(settle(request)).rejects.toBe(refusal);
+  await expect(advanceUntilSettled(request)).rejects.toBe(refusal);
   expect(lock.getReceivedFrameCount('writeConfig')).toBe(0);
 });
 
@@ -124,7 +129,7 @@ test('the events of a request go to onEvent and not to the session listeners', a
   const onEvent = jest.fn();
   const fields = {beforeSeq: NEWEST_SEQ, maxCount: 50, activeOnly: false};
 
-  await settle(session.request('readEvents', fields, {onEvent}));
+  await advanceUntilSettled(session.request('readEvents', fields, {onEvent}));
 
   expect(onEvent).toHaveBeenCalledTimes(50);
   expect(unsolicitedEvents).toEqual([]);
@@ -135,7 +140,7 @@ test('an unsolicited event reaches the session listeners', async () => {
   const events = recordEvents(session, 'event');
 
   lock.setFault('E101');
-  await advance(200);
+  await advanceTimers(200);
 
   expect(events).toMatchObject([{code: 'E101'}]);
 });
@@ -148,7 +153,7 @@ test('a queued request never crosses into the next connection', async () => {
   ]);
 
   lock.dropLink();
-  await advance(5000);
+  await advanceTimers(5000);
 
   expect(await errorCodes).toEqual(['linkLost', 'linkLost']);
   expect(session.isConnected()).toBe(true);
@@ -158,7 +163,7 @@ test('a queued request never crosses into the next connection', async () => {
 test('request ids wrap from 255 to 1', async () => {
   const {lock, session} = await connectTestSession();
 
-  await settle(
+  await advanceUntilSettled(
     Promise.all(
       Array.from({length: 255}, () => session.request('readCounters')),
     ),
@@ -172,7 +177,7 @@ test('a chunk does not interleave with the packets of a long frame', async () =>
   const {lock, session} = await connectTestSession({phone: {mtu: 23}});
   const config = {...lock.getConfig(), name: 'A name that needs three packets'};
 
-  await settle(
+  await advanceUntilSettled(
     Promise.all([
       session.request('writeConfig', config),
       session.sendChunk({epoch: 0, offset: 0, data: Uint8Array.of(1)}),
@@ -189,7 +194,7 @@ test('a write that never settles times out and drops the link', async () => {
 
   const request = session.request('readCounters');
 
-  expect(await getErrorCode(settle(request))).toBe('writeTimeout');
+  expect(await getErrorCode(advanceUntilSettled(request))).toBe('writeTimeout');
   expect(getState().status).toBe('reconnecting');
 });
 
@@ -198,7 +203,7 @@ test('every successful config read is published', async () => {
   const configs = recordEvents(session, 'config');
   lock.setConfig({releaseDelayMs: 750});
 
-  await settle(session.request('readConfig'));
+  await advanceUntilSettled(session.request('readConfig'));
 
   expect(configs).toMatchObject([{releaseDelayMs: 750}]);
 });

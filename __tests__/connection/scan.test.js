@@ -2,7 +2,8 @@ import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
 import {createBleDeviceLink} from '../../src/adapters/bleDeviceLink';
 import {createDeviceSession} from '../../src/device/deviceSession';
 import {getSignalLevel, mergeScanResults} from '../../src/domain/scanResults';
-import {advance, countCalls, createTestSession} from './sessionSupport';
+import {countCalls, createTestSession} from '../support/testSession';
+import {advanceTimers} from '../support/virtualTime';
 
 const startScan = options => {
   const context = createTestSession(options);
@@ -27,7 +28,7 @@ describe('the link', () => {
   test('a scan reports serial, name, RSSI and firmware version', async () => {
     const {results} = startScan();
 
-    await advance(200);
+    await advanceTimers(200);
 
     expect(results).toEqual([
       {
@@ -43,17 +44,17 @@ describe('the link', () => {
     const {lock, results} = startScan();
     lock.setBehavior({partialScanRecordCount: 1});
 
-    await advance(1200);
+    await advanceTimers(1200);
 
     expect(results).toMatchObject([{serial: MASTER_SERIAL, name: 'Main gate'}]);
   });
 
   test('a later record without name or manufacturer data erases neither', async () => {
     const {lock, results} = startScan();
-    await advance(200);
+    await advanceTimers(200);
 
     lock.setBehavior({missingScanFields: ['name', 'manufacturerData']});
-    await advance(1000);
+    await advanceTimers(1000);
 
     expect(results[1]).toMatchObject({
       name: 'Main gate',
@@ -63,11 +64,11 @@ describe('the link', () => {
 
   test('a scan waits while the adapter state is Unknown, then starts', async () => {
     const {site, results} = startScan({phone: {adapterState: 'Unknown'}});
-    await advance(2000);
+    await advanceTimers(2000);
     expect(countCalls(site, 'scan')).toBe(0);
 
     site.phone.setAdapterState('PoweredOn');
-    await advance(200);
+    await advanceTimers(200);
 
     expect(results).toHaveLength(1);
   });
@@ -78,7 +79,7 @@ describe('the link', () => {
   ])('scan error %i is reported as %s', async (scanErrorCode, expectedCode) => {
     const {errors} = startScan({phone: {scanErrorCode}});
 
-    await advance(200);
+    await advanceTimers(200);
 
     expect(errors).toEqual([expectedCode]);
   });
@@ -87,21 +88,21 @@ describe('the link', () => {
     const {site, deviceLink} = createTestSession();
     for (let startCount = 0; startCount < 5; startCount += 1) {
       const stopScan = deviceLink.scan(() => {});
-      await advance(0);
+      await advanceTimers(0);
       stopScan();
     }
 
     deviceLink.scan(() => {});
-    await advance(30000);
+    await advanceTimers(30000);
     expect(countCalls(site, 'scan')).toBe(5);
 
-    await advance(1000);
+    await advanceTimers(1000);
     expect(countCalls(site, 'scan')).toBe(6);
   });
 
   test('connecting stops the scan', async () => {
     const {site, connect} = startScan();
-    await advance(200);
+    await advanceTimers(200);
 
     await connect();
 

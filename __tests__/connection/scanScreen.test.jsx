@@ -4,15 +4,10 @@ import {createSampleSiteProject} from '../../dev/sampleProjects';
 import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
 import {storedJobsLoaded} from '../../src/redux/firmware/firmwareSlice';
 import {saveProject} from '../../src/redux/projects/projectThunks';
-import {
-  advanceTime,
-  connectFromScan,
-  fill,
-  press,
-  renderApp,
-  waitForText,
-} from '../support/renderApp';
-import {countCalls} from './sessionSupport';
+import {renderApp} from '../support/renderApp';
+import {advanceTime, waitForText} from '../support/renderedTime';
+import {countCalls} from '../support/testSession';
+import {connectFromScan, fill, press} from '../support/userActions';
 
 const MASTER_ROW_NAME = new RegExp(MASTER_SERIAL);
 

@@ -1,10 +1,9 @@
 import {
-  advance,
   connectTestSession,
   countCalls,
   recordEvents,
-  settle,
-} from './sessionSupport';
+} from '../support/testSession';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
 
 const NEW_PIN = '87654321';
 
@@ -15,7 +14,7 @@ const beginTestUpdate = async () => {
 };
 
 const tryReconnect = session =>
-  settle(session.reconnect()).then(
+  advanceUntilSettled(session.reconnect()).then(
     () => null,
     error => error.code,
   );
@@ -24,7 +23,7 @@ test('during an update a link drop starts no retries', async () => {
   const {site, lock, getState} = await beginTestUpdate();
 
   lock.dropLink();
-  await advance(60000);
+  await advanceTimers(60000);
 
   expect(countCalls(site, 'connect')).toBe(1);
   expect(getState()).toMatchObject({status: 'updating', isLinkUp: false});
@@ -33,10 +32,10 @@ test('during an update a link drop starts no retries', async () => {
 test('beginning an update cancels the ordinary retries', async () => {
   const {site, lock, session} = await connectTestSession();
   lock.dropLink();
-  await advance(1000);
+  await advanceTimers(1000);
 
   session.beginUpdate();
-  await advance(60000);
+  await advanceTimers(60000);
 
   expect(countCalls(site, 'connect')).toBe(1);
 });
@@ -58,7 +57,7 @@ test('reconnect drops the open link and resolves with device info', async () => 
   const {lock, session, getState} = await beginTestUpdate();
   const linkDowns = recordEvents(session, 'linkDown');
 
-  const deviceInfo = await settle(session.reconnect());
+  const deviceInfo = await advanceUntilSettled(session.reconnect());
 
   expect(deviceInfo.serial).toBe(lock.serial);
   expect(linkDowns).toHaveLength(1);
@@ -79,10 +78,10 @@ test('reconnect does not disturb an attempt with the PIN that the user entered',
   lock.update({pin: NEW_PIN});
   await tryReconnect(session);
   const userAttempt = session.reconnectWithPin(NEW_PIN);
-  await advance(200);
+  await advanceTimers(200);
 
   await tryReconnect(session);
-  await settle(userAttempt);
+  await advanceUntilSettled(userAttempt);
 
   expect(session.isConnected()).toBe(true);
 });
@@ -111,10 +110,10 @@ test('ending an update during an attempt cancels it and reports a lost connectio
   const {lock, session, getState} = await beginTestUpdate();
   lock.dropLink(Infinity);
   session.reconnect().catch(() => {});
-  await advance(1000);
+  await advanceTimers(1000);
 
   session.endUpdate();
-  await advance(0);
+  await advanceTimers(0);
 
   expect(getState().status).toBe('lost');
   expect(jest.getTimerCount()).toBe(0);

@@ -1,10 +1,12 @@
 import {BleError, BleErrorCode, BleManager} from 'react-native-ble-plx';
+
 import {BLE_ERROR_CODE, createBleError} from '../../dev/simulator/ble/bleError';
 import {createSite} from '../../dev/simulator/site';
 import {SERVICE_UUID} from '../../src/protocol/constants';
 import {encodeFrame} from '../../src/protocol/frame';
 import {encodeRequest} from '../../src/protocol/messages';
-import {advanceUntilSettled, connectRawClient} from './rawClient';
+import {advanceTimers, advanceUntilSettled} from '../support/virtualTime';
+import {connectRawClient} from './rawClient';
 
 const READ_CONFIG_PACKET = encodeFrame(encodeRequest('readConfig', 1));
 
@@ -16,7 +18,7 @@ const createOneLockSite = ({lock, phone} = {}) => {
   return {site, lock: site.locks[0], manager: site.createBleManager()};
 };
 
-const connectToLock = async options => {
+const connectOneLockSite = async options => {
   const {site, lock} = createOneLockSite(options);
   return {site, lock, client: await connectRawClient(site, lock)};
 };
@@ -24,7 +26,7 @@ const connectToLock = async options => {
 const scanOnce = async manager => {
   const listener = jest.fn();
   manager.startDeviceScan([SERVICE_UUID], {}, listener);
-  await jest.advanceTimersByTimeAsync(500);
+  await advanceTimers(500);
   return listener;
 };
 
@@ -68,7 +70,7 @@ describe('scanning', () => {
   });
 
   test('a connected lock does not advertise', async () => {
-    const {client} = await connectToLock();
+    const {client} = await connectOneLockSite();
 
     expect(await scanOnce(client.manager)).not.toHaveBeenCalled();
   });
@@ -118,19 +120,19 @@ describe('a connection', () => {
   });
 
   test('that drops fails the monitor and reports a disconnect without an error', async () => {
-    const {lock, client} = await connectToLock();
+    const {lock, client} = await connectOneLockSite();
     const listener = jest.fn();
     client.manager.onDeviceDisconnected(lock.deviceId, listener);
 
     lock.dropLink();
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTimers(0);
 
     expect(client.errors).toMatchObject([{errorCode: 201, attErrorCode: 8}]);
     expect(listener.mock.calls).toMatchObject([[null, {id: lock.deviceId}]]);
   });
 
   test('cannot be cancelled twice', async () => {
-    const {lock, client} = await connectToLock();
+    const {lock, client} = await connectOneLockSite();
     await client.manager.cancelDeviceConnection(lock.deviceId);
 
     await expect(
@@ -141,7 +143,7 @@ describe('a connection', () => {
   });
 
   test('ends when Bluetooth is switched off', async () => {
-    const {site, lock} = await connectToLock();
+    const {site, lock} = await connectOneLockSite();
 
     site.phone.setAdapterState('PoweredOff');
 
@@ -149,19 +151,19 @@ describe('a connection', () => {
   });
 
   test('calls a removed monitor with error code 2', async () => {
-    const {client} = await connectToLock();
+    const {client} = await connectOneLockSite();
 
     client.monitor.remove();
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTimers(0);
 
     expect(client.errors).toMatchObject([{errorCode: 2}]);
   });
 
   test('ends without a callback or a timer when the app is closed', async () => {
-    const {site, lock, client} = await connectToLock();
+    const {site, lock, client} = await connectOneLockSite();
 
     site.closeApp();
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTimers(0);
 
     expect([lock.isConnected(), client.errors, jest.getTimerCount()]).toEqual([
       false,
@@ -173,24 +175,24 @@ describe('a connection', () => {
 
 describe('the link model', () => {
   test('the 13th write waits for room in the transmit queue', async () => {
-    const {client} = await connectToLock();
+    const {client} = await connectOneLockSite();
     const onQueued = jest.fn();
 
     Array.from({length: 13}, () =>
       client.writePacket(READ_CONFIG_PACKET).then(onQueued),
     );
-    await jest.advanceTimersByTimeAsync(0);
+    await advanceTimers(0);
 
     expect(onQueued).toHaveBeenCalledTimes(12);
   });
 
   test('one connection event carries 6 packets, and their replies come in the next', async () => {
-    const {lock, client} = await connectToLock();
+    const {lock, client} = await connectOneLockSite();
     Array.from({length: 12}, () => client.writePacket(READ_CONFIG_PACKET));
     const counts = [];
 
     for (let eventIndex = 0; eventIndex < 3; eventIndex += 1) {
-      await jest.advanceTimersByTimeAsync(30);
+      await advanceTimers(30);
       counts.push([
         lock.getReceivedFrameCount('readConfig'),
         client.messages.length,
@@ -205,18 +207,20 @@ describe('the link model', () => {
   });
 
   test('every Nth write resolves and is lost', async () => {
-    const {lock, client} = await connectToLock({phone: {dropEveryNthWrite: 4}});
+    const {lock, client} = await connectOneLockSite({
+      phone: {dropEveryNthWrite: 4},
+    });
 
     await Promise.all(
       Array.from({length: 8}, () => client.writePacket(READ_CONFIG_PACKET)),
     );
-    await jest.advanceTimersByTimeAsync(100);
+    await advanceTimers(100);
 
     expect(lock.getReceivedFrameCount('readConfig')).toBe(6);
   });
 
   test('a write above 512 bytes is rejected', async () => {
-    const {client} = await connectToLock({phone: {mtu: 517}});
+    const {client} = await connectOneLockSite({phone: {mtu: 517}});
 
     await expect(client.writePacket(new Uint8Array(513))).rejects.toMatchObject(
       {errorCode: 401},
@@ -235,11 +239,11 @@ describe('an interceptor', () => {
   ])(
     '%s with action %s lets the lock act %d times',
     async (direction, action, expectedCount, expectedKinds) => {
-      const {lock, client} = await connectToLock();
+      const {lock, client} = await connectOneLockSite();
       lock.interceptFrames({direction, action, name: 'readConfig', count: 1});
 
       client.sendRequest('readConfig');
-      await jest.advanceTimersByTimeAsync(200);
+      await advanceTimers(200);
 
       expect(lock.getReceivedFrameCount('readConfig')).toBe(expectedCount);
       expect(client.messages.map(({kind}) => kind)).toEqual(expectedKinds);
@@ -247,7 +251,7 @@ describe('an interceptor', () => {
   );
 
   test('applies to the matches that skipCount, every and count select', async () => {
-    const {lock, client} = await connectToLock();
+    const {lock, client} = await connectOneLockSite();
     lock.interceptFrames({
       direction: 'toLock',
       action: 'drop',
@@ -257,7 +261,7 @@ describe('an interceptor', () => {
     });
 
     Array.from({length: 7}, () => client.sendRequest('readConfig'));
-    await jest.advanceTimersByTimeAsync(200);
+    await advanceTimers(200);
 
     expect(client.messages.map(({requestId}) => requestId)).toEqual([
       1, 2, 4, 6, 7,

@@ -4,6 +4,7 @@ import {
 } from '../../dev/simulator/firmwareImage';
 import {createSite} from '../../dev/simulator/site';
 import {STATUS} from '../../src/protocol/constants';
+import {advanceTimers} from '../support/virtualTime';
 import {connectRawClient} from './rawClient';
 
 const IMAGE = createFirmwareImage('update', 2000);
@@ -80,7 +81,7 @@ describe('Start', () => {
       behavior: {eraseDurationMs: 9000},
     });
     client.sendRequest('startFirmwareTransfer', START);
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTimers(1000);
     lock.dropLink();
 
     await readResumeOffset(site, lock);
@@ -98,7 +99,7 @@ describe('Start', () => {
       await client.sendChunk(FIRST_CHUNK);
 
       lock.dropLink();
-      await jest.advanceTimersByTimeAsync(downMs);
+      await advanceTimers(downMs);
 
       expect(await readResumeOffset(site, lock)).toBe(expected);
     },
@@ -119,7 +120,7 @@ describe('Start', () => {
     await client.sendChunk(FIRST_CHUNK);
 
     lock.powerCycle();
-    await jest.advanceTimersByTimeAsync(RESTART_DURATION_MS);
+    await advanceTimers(RESTART_DURATION_MS);
 
     expect(await readResumeOffset(site, lock)).toBe(0);
   });
@@ -212,7 +213,7 @@ describe('Reboot', () => {
 
   test('boots the new slot as a trial', async () => {
     const {site, lock} = await rebootIntoImage();
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTimers(1000);
 
     expect(await readDeviceInfo(site, lock)).toMatchObject({
       activeSlot: 'B',
@@ -223,7 +224,7 @@ describe('Reboot', () => {
   test('confirms the new image without a phone', async () => {
     const {site, lock} = await rebootIntoImage();
 
-    await jest.advanceTimersByTimeAsync(RESTART_DURATION_MS);
+    await advanceTimers(RESTART_DURATION_MS);
 
     expect(lock.getRunningImage().bytes).toEqual(IMAGE);
     expect(await readDeviceInfo(site, lock)).toMatchObject({
@@ -238,7 +239,7 @@ describe('Reboot', () => {
       behavior: {isSelfTestFailing: true},
     });
 
-    await jest.advanceTimersByTimeAsync(RESTART_DURATION_MS);
+    await advanceTimers(RESTART_DURATION_MS);
 
     expect(await readDeviceInfo(site, lock)).toMatchObject({
       firmwareVersion: '2.3.1',
@@ -249,7 +250,7 @@ describe('Reboot', () => {
 
   test('reverts a trial image after a power loss', async () => {
     const {lock} = await rebootIntoImage();
-    await jest.advanceTimersByTimeAsync(4000);
+    await advanceTimers(4000);
 
     lock.powerCycle();
 

@@ -1,6 +1,7 @@
 import {NEWEST_SEQ, STATUS} from '../../src/protocol/constants';
 import {encodeFrame} from '../../src/protocol/frame';
 import {encodeRequest} from '../../src/protocol/messages';
+import {advanceTimers} from '../support/virtualTime';
 import {connectRawClient, connectToMaster} from './rawClient';
 
 const WRONG_PIN = '9999';
@@ -17,7 +18,7 @@ describe('authentication', () => {
     const {client} = await connectToMaster({pin: null});
 
     client.sendRequest('readConfig');
-    await jest.advanceTimersByTimeAsync(1000);
+    await advanceTimers(1000);
 
     expect(client.messages).toEqual([]);
   });
@@ -46,7 +47,7 @@ describe('authentication', () => {
     const {client} = await connectToMaster({pin: null});
     await lockOut(client);
 
-    await jest.advanceTimersByTimeAsync(60000);
+    await advanceTimers(60000);
 
     expect(await client.readAuthentication()).toMatchObject({
       state: 'pinRequired',
@@ -68,7 +69,7 @@ describe('telemetry', () => {
   test('arrives at 5 Hz', async () => {
     const {client} = await connectToMaster();
 
-    await jest.advanceTimersByTimeAsync(2000);
+    await advanceTimers(2000);
 
     expect(client.getMessages('telemetry')).toHaveLength(10);
   });
@@ -91,7 +92,7 @@ describe('telemetry', () => {
       const {lock, client} = await connectToMaster();
 
       arrange(lock);
-      await jest.advanceTimersByTimeAsync(300);
+      await advanceTimers(300);
 
       expect(client.getFields('telemetry').at(-1)).toMatchObject({
         status,
@@ -182,9 +183,9 @@ describe('requests', () => {
     );
 
     client.writePacket(bytes.subarray(0, 20));
-    await jest.advanceTimersByTimeAsync(600);
+    await advanceTimers(600);
     client.writePacket(bytes.subarray(20));
-    await jest.advanceTimersByTimeAsync(100);
+    await advanceTimers(100);
 
     expect(lock.getReceivedFrames()).toEqual([]);
   });
@@ -251,7 +252,7 @@ describe('events', () => {
 
     lock.setVoltage(17.5);
     lock.setVoltage(24);
-    await jest.advanceTimersByTimeAsync(100);
+    await advanceTimers(100);
 
     expect(client.getFields('event')).toMatchObject([
       {requestId: 0, seq: 121, code: 'W201', cleared: false},

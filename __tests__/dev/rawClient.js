@@ -1,5 +1,6 @@
 import {fromByteArray, toByteArray} from 'base64-js';
 import {strToU8} from 'fflate';
+
 import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
 import {
   AUTHENTICATION_UUID,
@@ -22,28 +23,7 @@ import {
   encodeRequest,
 } from '../../src/protocol/messages';
 import {createPacketParser} from '../../src/protocol/packetParser';
-
-const STEP_MS = 30;
-const TIMEOUT_MS = 60000;
-
-export const advanceUntil = async isDone => {
-  const deadline = Date.now() + TIMEOUT_MS;
-  while (!isDone()) {
-    if (Date.now() > deadline) {
-      throw new Error(`condition not met: timeoutMs=${TIMEOUT_MS}`);
-    }
-    await jest.advanceTimersByTimeAsync(STEP_MS);
-  }
-};
-
-export const advanceUntilSettled = async promise => {
-  let isSettled = false;
-  const markSettled = () => (isSettled = true);
-  promise.then(markSettled, markSettled);
-  await jest.advanceTimersByTimeAsync(0);
-  await advanceUntil(() => isSettled);
-  return promise;
-};
+import {advanceUntil, advanceUntilSettled} from '../support/virtualTime';
 
 /**
  * A minimal central without any of the app's rules, so that tests see what the

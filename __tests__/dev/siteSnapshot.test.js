@@ -8,6 +8,7 @@ import {
   serializeSite,
 } from '../../dev/simulator/siteSnapshot';
 import {STATUS} from '../../src/protocol/constants';
+import {advanceTimers} from '../support/virtualTime';
 import {connectRawClient} from './rawClient';
 
 const {image, sha256, version} = buildFirmwarePackage({imageSize: 300});
@@ -56,7 +57,7 @@ test('a lock restored during its reboot finishes the update', async () => {
   await client.request('rebootDevice');
 
   const lock = reloadSite(site).getLock(STANDALONE_SERIAL);
-  await jest.advanceTimersByTimeAsync(10000);
+  await advanceTimers(10000);
 
   expect([lock.getFirmwareVersion(), lock.state.bootState]).toEqual([
     '2.4.0',

@@ -3,7 +3,9 @@ import {
   readAllEvents,
   readEventPage,
 } from '../../src/device/eventLog';
-import {connectTestSession, settle} from '../connection/sessionSupport';
+import {interceptEventFrame} from '../support/lockActions';
+import {connectTestSession} from '../support/testSession';
+import {advanceUntilSettled} from '../support/virtualTime';
 
 const connectSession = async (eventCount, options) => {
   const {lock, session} = await connectTestSession();
@@ -14,14 +16,6 @@ const connectSession = async (eventCount, options) => {
 const listSeqs = events => events.map(event => event.seq);
 const listLockSeqs = lock => listSeqs(lock.getEvents()).reverse();
 
-const interceptEvents = (lock, rule) =>
-  lock.interceptFrames({
-    direction: 'toPhone',
-    name: 'event',
-    count: 1,
-    ...rule,
-  });
-
 test.each([
   [0, 1],
   [50, 1],
@@ -31,7 +25,7 @@ test.each([
 ])('a log of %i events is read in %i requests', async (count, requestCount) => {
   const {lock, session} = await connectSession(count);
 
-  const events = await settle(readAllEvents(session));
+  const events = await advanceUntilSettled(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
   expect(lock.getReceivedFrameCount('readEvents')).toBe(requestCount);
@@ -40,7 +34,7 @@ test.each([
 test('a page has the 50 newest events and points to the next page', async () => {
   const {lock, session} = await connectSession(120);
 
-  const page = await settle(readEventPage(session));
+  const page = await advanceUntilSettled(readEventPage(session));
 
   expect(listSeqs(page.events)).toEqual(listLockSeqs(lock).slice(0, 50));
   expect(page.nextBeforeSeq).toBe(71);
@@ -49,7 +43,7 @@ test('a page has the 50 newest events and points to the next page', async () => 
 test('gaps in seq lose no event', async () => {
   const {lock, session} = await connectSession(120, {seqStep: 7});
 
-  const events = await settle(readAllEvents(session));
+  const events = await advanceUntilSettled(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
 });
@@ -59,7 +53,7 @@ test('the lowest and the highest readable seq are both read', async () => {
   lock.addEvent({code: 'I301', seq: 0});
   lock.addEvent({code: 'I301', seq: 0xfffffffe});
 
-  const events = await settle(readAllEvents(session));
+  const events = await advanceUntilSettled(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual([0xfffffffe, 0]);
 });
@@ -74,7 +68,7 @@ test('a lock that sends fewer events than requested still fills the page', async
     },
   });
 
-  const page = await settle(readEventPage(session));
+  const page = await advanceUntilSettled(readEventPage(session));
 
   expect(listSeqs(page.events)).toEqual(listLockSeqs(lock).slice(0, 50));
   expect(lock.getReceivedFrameCount('readEvents')).toBe(7);
@@ -84,9 +78,9 @@ test.each([0, 20, 49])(
   'a corrupted frame at eventIndex %i is requested again with the remainder',
   async eventIndex => {
     const {lock, session} = await connectSession(50);
-    interceptEvents(lock, {action: 'corrupt', skipCount: eventIndex});
+    interceptEventFrame(lock, {action: 'corrupt', skipCount: eventIndex});
 
-    const page = await settle(readEventPage(session));
+    const page = await advanceUntilSettled(readEventPage(session));
 
     expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
     expect(lock.getReceivedFrames('readEvents')[1].fields.maxCount).toBe(
@@ -97,27 +91,29 @@ test.each([0, 20, 49])(
 
 test('a duplicated frame adds no event', async () => {
   const {lock, session} = await connectSession(30);
-  interceptEvents(lock, {action: 'duplicate', skipCount: 10});
+  interceptEventFrame(lock, {action: 'duplicate', skipCount: 10});
 
-  const page = await settle(readEventPage(session));
+  const page = await advanceUntilSettled(readEventPage(session));
 
   expect(listSeqs(page.events)).toEqual(listLockSeqs(lock));
 });
 
 test('a corrupted response keeps the events that came before it', async () => {
   const {lock, session} = await connectSession(70);
-  interceptEvents(lock, {name: 'readEvents', action: 'corrupt'});
+  interceptEventFrame(lock, {name: 'readEvents', action: 'corrupt'});
 
-  const events = await settle(readAllEvents(session));
+  const events = await advanceUntilSettled(readAllEvents(session));
 
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
 });
 
 test('three requests without a new event fail the read', async () => {
   const {lock, session} = await connectSession(10);
-  interceptEvents(lock, {action: 'drop', count: undefined});
+  interceptEventFrame(lock, {action: 'drop', count: undefined});
 
-  await expect(settle(readEventPage(session))).rejects.toMatchObject({
+  await expect(
+    advanceUntilSettled(readEventPage(session)),
+  ).rejects.toMatchObject({
     code: 'eventReadFailed',
   });
   expect(lock.getReceivedFrameCount('readEvents')).toBe(3);
@@ -131,25 +127,32 @@ test('a lock that does not answer fails the read at the first timeout', async ()
     action: 'drop',
   });
 
-  await expect(settle(readEventPage(session))).rejects.toMatchObject({
+  await expect(
+    advanceUntilSettled(readEventPage(session)),
+  ).rejects.toMatchObject({
     code: 'requestTimeout',
   });
 });
 
 test('a link drop on a later page rejects the whole read', async () => {
   const {lock, session} = await connectSession(120);
-  interceptEvents(lock, {action: 'dropLink', skipCount: 70});
+  interceptEventFrame(lock, {action: 'dropLink', skipCount: 70});
 
-  await expect(settle(readAllEvents(session))).rejects.toMatchObject({
+  await expect(
+    advanceUntilSettled(readAllEvents(session)),
+  ).rejects.toMatchObject({
     code: 'linkLost',
   });
 });
 
 test('an event that is raised during the read appears once', async () => {
   const {lock, session} = await connectSession(120);
-  interceptEvents(lock, {skipCount: 20, onMatch: () => lock.setFault('W203')});
+  interceptEventFrame(lock, {
+    skipCount: 20,
+    onMatch: () => lock.setFault('W203'),
+  });
 
-  const events = await settle(readAllEvents(session));
+  const events = await advanceUntilSettled(readAllEvents(session));
 
   expect(events).toHaveLength(121);
   expect(listSeqs(events)).toEqual(listLockSeqs(lock));
@@ -158,12 +161,12 @@ test('an event that is raised during the read appears once', async () => {
 test('a fault that is cleared after its frame was sent is read as cleared', async () => {
   const {lock, session} = await connectSession(30);
   lock.setFault('W203');
-  interceptEvents(lock, {
+  interceptEventFrame(lock, {
     skipCount: 20,
     onMatch: () => lock.setFault('W203', false),
   });
 
-  const page = await settle(readEventPage(session));
+  const page = await advanceUntilSettled(readEventPage(session));
 
   expect(page.events[0]).toMatchObject({code: 'W203', cleared: true});
 });
@@ -172,12 +175,12 @@ test('a fault that is cleared while the active faults are read is not active', a
   const {lock, session} = await connectSession(0);
   lock.setFault('W203');
   lock.setFault('W204');
-  interceptEvents(lock, {
+  interceptEventFrame(lock, {
     skipCount: 1,
     onMatch: () => lock.setFault('W204', false),
   });
 
-  expect(await settle(readActiveFaults(session))).toMatchObject([
+  expect(await advanceUntilSettled(readActiveFaults(session))).toMatchObject([
     {code: 'W203'},
   ]);
 });
@@ -188,5 +191,5 @@ test('more than one page of active faults is read completely', async () => {
     lock.addEvent({code: `W${500 + index}`});
   }
 
-  expect(await settle(readActiveFaults(session))).toHaveLength(60);
+  expect(await advanceUntilSettled(readActiveFaults(session))).toHaveLength(60);
 });

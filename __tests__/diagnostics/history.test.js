@@ -1,7 +1,6 @@
 import Papa from 'papaparse';
 
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
-import {STATUS} from '../../src/protocol/constants';
 import {
   historyFilterChanged,
   readCancelled,
@@ -15,40 +14,32 @@ import {
   loadOlderEvents,
   loadUsage,
 } from '../../src/redux/diagnostics/diagnosticsThunks';
-import {connectStore} from './connectStore';
+import {
+  addInfoEvents,
+  interceptEventFrame,
+  refuseRequests,
+} from '../support/lockActions';
+import {startConnectedStore} from '../support/testStore';
+import {advanceTimers} from '../support/virtualTime';
 
 const selectEvents = state => selectHistory(state).events;
 
-const addInfoEvents = (lock, eventCount) => {
-  for (let index = 0; index < eventCount; index += 1) {
-    lock.addEvent({code: 'I301'});
-  }
-};
-
-const interceptEventFrame = (lock, rule) =>
-  lock.interceptFrames({
-    direction: 'toPhone',
-    name: 'event',
-    count: 1,
-    ...rule,
-  });
-
 describe('paging', () => {
   test('two overlapping requests for older events read one page', async () => {
-    const {store, runThunk, select} = await connectStore();
+    const {store, runThunk, select} = await startConnectedStore();
     await runThunk(loadOlderEvents());
 
     store.dispatch(loadOlderEvents());
     store.dispatch(loadOlderEvents());
-    await jest.advanceTimersByTimeAsync(5000);
+    await advanceTimers(5000);
 
     expect(select(selectEvents)).toHaveLength(100);
   });
 
   test('a filter reads on until a page has a match', async () => {
-    const {store, runThunk, select} = await connectStore(lock =>
-      addInfoEvents(lock, 110),
-    );
+    const {store, runThunk, select} = await startConnectedStore({
+      prepareLock: lock => addInfoEvents(lock, 110),
+    });
     store.dispatch(historyFilterChanged('error'));
 
     await runThunk(loadOlderEvents());
@@ -57,9 +48,11 @@ describe('paging', () => {
   });
 
   test('a filter without a match reads to the end of the log', async () => {
-    const {store, runThunk, select} = await connectStore(lock => {
-      lock.setEventCount(0);
-      addInfoEvents(lock, 110);
+    const {store, runThunk, select} = await startConnectedStore({
+      prepareLock: lock => {
+        lock.setEventCount(0);
+        addInfoEvents(lock, 110);
+      },
     });
     store.dispatch(historyFilterChanged('warning'));
 
@@ -69,9 +62,9 @@ describe('paging', () => {
   });
 
   test('a failed page keeps the loaded events', async () => {
-    const {lock, runThunk, select} = await connectStore();
+    const {lock, runThunk, select} = await startConnectedStore();
     await runThunk(loadOlderEvents());
-    lock.setBehavior({forcedStatuses: {readEvents: STATUS.storageFailure}});
+    refuseRequests(lock, 'readEvents');
 
     await runThunk(loadOlderEvents());
 
@@ -80,7 +73,7 @@ describe('paging', () => {
   });
 
   test('an event raised between two pages is first, and none repeats', async () => {
-    const {lock, runThunk, select} = await connectStore();
+    const {lock, runThunk, select} = await startConnectedStore();
     await runThunk(loadOlderEvents());
 
     lock.setFault('W203');
@@ -92,27 +85,29 @@ describe('paging', () => {
   });
 
   test('clearing a fault beyond the loaded pages adds no row', async () => {
-    const {lock, runThunk, select} = await connectStore(item => {
-      item.setFault('W204');
-      addInfoEvents(item, 60);
+    const {lock, runThunk, select} = await startConnectedStore({
+      prepareLock: item => {
+        item.setFault('W204');
+        addInfoEvents(item, 60);
+      },
     });
     await runThunk(loadOlderEvents());
 
     lock.setFault('W204', false);
-    await jest.advanceTimersByTimeAsync(200);
+    await advanceTimers(200);
 
     expect(select(selectEvents)).toHaveLength(50);
   });
 
   test('a loaded fault becomes cleared although its update was corrupted', async () => {
-    const {lock, runThunk, select} = await connectStore(item =>
-      item.setFault('W204'),
-    );
+    const {lock, runThunk, select} = await startConnectedStore({
+      prepareLock: item => item.setFault('W204'),
+    });
     await runThunk(loadOlderEvents());
     interceptEventFrame(lock, {action: 'corrupt'});
 
     lock.setFault('W204', false);
-    await jest.advanceTimersByTimeAsync(3000);
+    await advanceTimers(3000);
 
     expect(select(selectEvents)[0]).toMatchObject({
       code: 'W204',
@@ -121,13 +116,13 @@ describe('paging', () => {
   });
 
   test('a reconnect adds the missed events and keeps the older pages', async () => {
-    const {lock, runThunk, select} = await connectStore();
+    const {lock, runThunk, select} = await startConnectedStore();
     await runThunk(loadOlderEvents());
     await runThunk(loadOlderEvents());
 
     lock.dropLink(1000);
     addInfoEvents(lock, 3);
-    await jest.advanceTimersByTimeAsync(8000);
+    await advanceTimers(8000);
 
     expect(select(selectEvents).map(event => event.seq)).toEqual(
       Array.from({length: 103}, (_, index) => 123 - index),
@@ -135,11 +130,11 @@ describe('paging', () => {
   });
 
   test('missing more than a page of events leaves no gap in the list', async () => {
-    const {lock, runThunk, select} = await connectStore();
+    const {lock, runThunk, select} = await startConnectedStore();
     await runThunk(loadOlderEvents());
     lock.dropLink(1000);
     addInfoEvents(lock, 60);
-    await jest.advanceTimersByTimeAsync(8000);
+    await advanceTimers(8000);
 
     await runThunk(loadOlderEvents());
 
@@ -149,7 +144,8 @@ describe('paging', () => {
   });
 
   test('nothing read from one lock remains after connecting to another', async () => {
-    const {site, store, runThunk, select, connectLock} = await connectStore();
+    const {site, store, runThunk, select, connectLock} =
+      await startConnectedStore();
     await runThunk(loadUsage());
     await runThunk(loadOlderEvents());
     store.dispatch(loadOlderEvents());
@@ -163,7 +159,7 @@ describe('paging', () => {
 
 describe('export', () => {
   test('the file has the whole log, whatever is loaded or filtered', async () => {
-    const {adapters, store, runThunk} = await connectStore();
+    const {adapters, store, runThunk} = await startConnectedStore();
     store.dispatch(historyFilterChanged('error'));
     await runThunk(loadOlderEvents());
 
@@ -174,7 +170,7 @@ describe('export', () => {
   });
 
   test('the file is named after the lock and the day', async () => {
-    const {adapters, runThunk} = await connectStore();
+    const {adapters, runThunk} = await startConnectedStore();
 
     await runThunk(exportHistory());
 
@@ -187,7 +183,7 @@ describe('export', () => {
   });
 
   test('an incomplete read shares nothing and reports the error', async () => {
-    const {lock, adapters, runThunk, select} = await connectStore();
+    const {lock, adapters, runThunk, select} = await startConnectedStore();
     interceptEventFrame(lock, {action: 'dropLink', skipCount: 70});
 
     await runThunk(exportHistory());
@@ -197,7 +193,8 @@ describe('export', () => {
   });
 
   test('a cancelled export shares nothing and reports no error', async () => {
-    const {lock, adapters, store, runThunk, select} = await connectStore();
+    const {lock, adapters, store, runThunk, select} =
+      await startConnectedStore();
     interceptEventFrame(lock, {
       skipCount: 70,
       onMatch: () => store.dispatch(readCancelled('historyExport')),
@@ -210,17 +207,17 @@ describe('export', () => {
   });
 
   test('the screen stays awake only while the log is read', async () => {
-    const {adapters, store} = await connectStore();
+    const {adapters, store} = await startConnectedStore();
 
     store.dispatch(exportHistory());
     const wasAwake = adapters.keepAwake.isActive;
-    await jest.advanceTimersByTimeAsync(5000);
+    await advanceTimers(5000);
 
     expect([wasAwake, adapters.keepAwake.isActive]).toEqual([true, false]);
   });
 
   test('a failed share sheet is reported', async () => {
-    const {adapters, runThunk, select} = await connectStore();
+    const {adapters, runThunk, select} = await startConnectedStore();
     adapters.share.outcome = 'failed';
 
     await runThunk(exportHistory());

@@ -10,13 +10,14 @@ import {
   repeatJob,
 } from '../../src/redux/firmware/jobThunks';
 import {reusePackage} from '../../src/redux/firmware/packageThunks';
+import {advanceTimers} from '../support/virtualTime';
 import {
   MINUTE_MS,
   SECOND_MS,
   buildPackage,
   countFirmwareFrames,
   setUpUpdate,
-} from './support/updateHarness';
+} from './updateSupport';
 
 const IMAGE_SIZE = 256 * 1024;
 
@@ -31,13 +32,13 @@ const closeInReboot = async (behavior, closedMs) => {
   const app = await setUpUpdate({lock: {behavior}});
   await app.start();
   await app.advanceToActivity('restarting');
-  await jest.advanceTimersByTimeAsync(500);
+  await advanceTimers(500);
   return app.reopenApp(closedMs);
 };
 
 const continueJob = async app => {
   await app.connect();
-  await app.run(repeatJob(app.select(selectUnresolvedJob)));
+  await app.runThunk(repeatJob(app.select(selectUnresolvedJob)));
   return app.finish();
 };
 
@@ -69,7 +70,7 @@ describe('an app that was closed at 60%', () => {
     const frameCount = countFirmwareFrames(app.lock);
 
     await app.connect();
-    await jest.advanceTimersByTimeAsync(10 * SECOND_MS);
+    await advanceTimers(10 * SECOND_MS);
 
     expect(countFirmwareFrames(app.lock)).toBe(frameCount);
   });
@@ -91,7 +92,7 @@ describe('an app that was closed at 60%', () => {
 
   test('forgets a discarded job for good', async () => {
     const app = await closeAt60Percent(SECOND_MS);
-    await app.run(discardUnresolvedJob(app.lock.serial));
+    await app.runThunk(discardUnresolvedJob(app.lock.serial));
 
     const reopenedApp = await app.reopenApp();
 
@@ -150,7 +151,9 @@ test('the last package is validated for the next lock after a restart', async ()
   const reopenedApp = await app.reopenApp();
   await reopenedApp.connect(app.site.addLock({serial: 'SL000002'}));
 
-  await reopenedApp.run(reusePackage(reopenedApp.select(selectLastPackage)));
+  await reopenedApp.runThunk(
+    reusePackage(reopenedApp.select(selectLastPackage)),
+  );
 
   expect(reopenedApp.getJob()).toMatchObject({
     phase: 'validating',

@@ -1,4 +1,4 @@
-import {MINUTE_MS, setUpUpdate} from './support/updateHarness';
+import {MINUTE_MS, setUpUpdate} from './updateSupport';
 
 /** Moves the clock without firing a timer, as a suspended app experiences it. */
 const suspendApp = durationMs => jest.setSystemTime(Date.now() + durationMs);

@@ -1,10 +1,5 @@
-import {
-  MINUTE_MS,
-  SECOND_MS,
-  advanceTime,
-  advanceUntil,
-  setUpUpdate,
-} from './support/updateHarness';
+import {advanceTimers, advanceUntil} from '../support/virtualTime';
+import {MINUTE_MS, SECOND_MS, setUpUpdate} from './updateSupport';
 
 const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -35,7 +30,7 @@ describe('after the clock is set back by a day', () => {
       action: 'drop',
       count: 12,
     });
-    await advanceTime(SECOND_MS);
+    await advanceTimers(SECOND_MS);
 
     setClockBack();
     await advanceUntil(() => app.getJob().progress > 90, MINUTE_MS);
@@ -49,7 +44,7 @@ describe('after the clock is set back by a day', () => {
     await app.advanceToActivity('paused');
 
     setClockBack();
-    await advanceTime(5.5 * MINUTE_MS);
+    await advanceTimers(5.5 * MINUTE_MS);
 
     expect(app.getJob().error).toBe('firmwareResumeExpired');
   });
@@ -58,10 +53,10 @@ describe('after the clock is set back by a day', () => {
     const app = await startAndReachHalf();
     app.lock.setBehavior({staysOfflineAfterReboot: true});
     await app.advanceToActivity('restarting');
-    await advanceTime(5 * SECOND_MS);
+    await advanceTimers(5 * SECOND_MS);
 
     setClockBack();
-    await advanceTime(2.5 * MINUTE_MS);
+    await advanceTimers(2.5 * MINUTE_MS);
 
     expect(app.getJob().error).toBe('firmwareResultUnknown');
   });

@@ -1,12 +1,6 @@
 import {repeatJob} from '../../src/redux/firmware/jobThunks';
-import {
-  MINUTE_MS,
-  SECOND_MS,
-  advanceTime,
-  advanceUntil,
-  buildPackage,
-  setUpUpdate,
-} from './support/updateHarness';
+import {advanceTimers, advanceUntil} from '../support/virtualTime';
+import {MINUTE_MS, SECOND_MS, buildPackage, setUpUpdate} from './updateSupport';
 
 test.each([
   ['a window of 1', {windowSize: 1}],
@@ -46,7 +40,7 @@ test('a link drop after 5 minutes of transfer without telemetry resumes', async 
   await app.start(buildPackage({imageSize: 16 * 1024}));
   await app.advanceToActivity('sending');
   app.lock.setBehavior({isTelemetryPaused: true});
-  await advanceTime(5.1 * MINUTE_MS);
+  await advanceTimers(5.1 * MINUTE_MS);
 
   app.lock.dropLink();
   app.lock.setBehavior({isTelemetryPaused: false, maxChunkSize: 200});
@@ -66,7 +60,7 @@ describe('a lock that someone else updated meanwhile', () => {
 
     replaceRunningImage(app.lock);
     app.lock.dropLink();
-    await advanceTime(10 * SECOND_MS);
+    await advanceTimers(10 * SECOND_MS);
 
     expect(app.getJob()).toBeNull();
   });
@@ -77,7 +71,7 @@ describe('a lock that someone else updated meanwhile', () => {
     replaceRunningImage(app.lock);
     await app.connect();
 
-    await app.run(repeatJob(failedJob));
+    await app.runThunk(repeatJob(failedJob));
 
     expect(app.getJob().phase).toBe('validating');
   });

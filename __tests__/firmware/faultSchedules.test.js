@@ -1,11 +1,6 @@
 import fc from 'fast-check';
 
-import {
-  MINUTE_MS,
-  SECOND_MS,
-  buildPackage,
-  setUpUpdate,
-} from './support/updateHarness';
+import {MINUTE_MS, SECOND_MS, buildPackage, setUpUpdate} from './updateSupport';
 
 // For a long run: FIRMWARE_SCHEDULE_COUNT=10000 npx jest faultSchedules
 const RUN_COUNT = Number(process.env.FIRMWARE_SCHEDULE_COUNT ?? 40);

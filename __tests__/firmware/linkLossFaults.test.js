@@ -3,14 +3,8 @@ import {
   submitPin,
 } from '../../src/redux/connection/connectionThunks';
 import {repeatJob} from '../../src/redux/firmware/jobThunks';
-import {
-  IMAGE_SIZE,
-  MINUTE_MS,
-  SECOND_MS,
-  advanceTime,
-  advanceUntil,
-  setUpUpdate,
-} from './support/updateHarness';
+import {advanceTimers, advanceUntil} from '../support/virtualTime';
+import {IMAGE_SIZE, MINUTE_MS, SECOND_MS, setUpUpdate} from './updateSupport';
 
 const ALMOST_FIVE_MINUTES_MS = 290 * SECOND_MS;
 
@@ -77,7 +71,7 @@ test('Bluetooth that is off for 4 min 50 s resumes', async () => {
   await app.advanceToPercent(40);
 
   app.site.phone.setAdapterState('PoweredOff');
-  await advanceTime(ALMOST_FIVE_MINUTES_MS);
+  await advanceTimers(ALMOST_FIVE_MINUTES_MS);
   app.site.phone.setAdapterState('PoweredOn');
 
   expect((await app.finish()).phase).toBe('done');
@@ -127,10 +121,10 @@ describe('a link that is down for more than 5 minutes', () => {
     const app = await setUpUpdate();
     app.lock.dropLinkAtPercent(40, 6 * MINUTE_MS);
     const failedJob = await app.update();
-    await advanceTime(MINUTE_MS);
+    await advanceTimers(MINUTE_MS);
 
-    await app.run(repeatJob(failedJob));
-    await advanceTime(5 * SECOND_MS);
+    await app.runThunk(repeatJob(failedJob));
+    await advanceTimers(5 * SECOND_MS);
     app.install();
 
     expect((await app.finish()).phase).toBe('done');
@@ -228,9 +222,9 @@ test('a job that needs the PIN again resumes once the user has entered it', asyn
   app.lock.update({pin: '9999'});
   app.lock.dropLinkAtPercent(40);
   await app.start();
-  await advanceTime(MINUTE_MS);
+  await advanceTimers(MINUTE_MS);
 
-  await app.run(submitPin('9999'));
+  await app.runThunk(submitPin('9999'));
 
   expect((await app.finish()).phase).toBe('done');
 });

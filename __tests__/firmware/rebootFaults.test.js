@@ -1,13 +1,8 @@
 import {reconnectDevice} from '../../src/redux/connection/connectionThunks';
 import {selectInterruptedSerial} from '../../src/redux/firmware/firmwareSlice';
 import {checkResult} from '../../src/redux/firmware/jobThunks';
-import {
-  SECOND_MS,
-  advanceTime,
-  advanceUntil,
-  buildPackage,
-  setUpUpdate,
-} from './support/updateHarness';
+import {advanceTimers, advanceUntil} from '../support/virtualTime';
+import {SECOND_MS, buildPackage, setUpUpdate} from './updateSupport';
 
 const setUpWithBehavior = behavior => setUpUpdate({lock: {behavior}});
 
@@ -72,7 +67,7 @@ test('the job is not done while the new image is on trial', async () => {
   await app.start();
 
   await app.advanceToActivity('selfTest');
-  await advanceTime(10 * SECOND_MS);
+  await advanceTimers(10 * SECOND_MS);
 
   expect(app.getJob().phase).toBe('rebooting');
 });
@@ -80,9 +75,9 @@ test('the job is not done while the new image is on trial', async () => {
 test('a self-test that outlasts the wait is resolved by checking again', async () => {
   const app = await setUpWithBehavior({selfTestDurationMs: 150 * SECOND_MS});
   expect((await app.update()).error).toBe('firmwareResultUnknown');
-  await advanceTime(60 * SECOND_MS);
+  await advanceTimers(60 * SECOND_MS);
 
-  await app.run(checkResult());
+  await app.runThunk(checkResult());
 
   expect((await app.finish()).phase).toBe('done');
 });

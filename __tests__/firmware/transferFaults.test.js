@@ -1,12 +1,12 @@
 import {STATUS} from '../../src/protocol/constants';
 import {repeatJob} from '../../src/redux/firmware/jobThunks';
+import {advanceTimers} from '../support/virtualTime';
 import {
   IMAGE_SIZE,
   SECOND_MS,
-  advanceTime,
   buildPackage,
   setUpUpdate,
-} from './support/updateHarness';
+} from './updateSupport';
 
 const getChunkSizes = lock =>
   lock.getReceivedFrames('firmwareChunk').map(({fields}) => fields.byteCount);
@@ -132,7 +132,7 @@ test("no more chunks than the lock's window are unacknowledged", async () => {
 
   await app.start();
   await app.advanceToActivity('sending');
-  await advanceTime(2 * SECOND_MS);
+  await advanceTimers(2 * SECOND_MS);
 
   expect(app.lock.getReceivedFrameCount('firmwareChunk')).toBe(4);
 });
@@ -213,9 +213,9 @@ describe.each([
     const app = await setUpUpdate();
     const failedJob = await failAtHalf(app);
     cureFault(app.lock);
-    await advanceTime(280 * SECOND_MS);
+    await advanceTimers(280 * SECOND_MS);
 
-    await app.run(repeatJob(failedJob));
+    await app.runThunk(repeatJob(failedJob));
 
     expect((await app.finish()).phase).toBe('done');
     expect(app.progressReports.at(-1).resume.offset).toBeGreaterThan(
@@ -226,9 +226,9 @@ describe.each([
   test('a retry waits for Install while the cause remains', async () => {
     const app = await setUpUpdate();
     const failedJob = await failAtHalf(app);
-    await advanceTime(SECOND_MS);
+    await advanceTimers(SECOND_MS);
 
-    await app.run(repeatJob(failedJob));
+    await app.runThunk(repeatJob(failedJob));
 
     expect(app.getJob().phase).toBe('validating');
   });

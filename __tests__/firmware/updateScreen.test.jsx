@@ -1,14 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {selectSerial} from '../../src/redux/connection/connectionSlice';
-import {
-  advanceTime,
-  connectFromScan,
-  connectToLock,
-  press,
-  waitForText,
-} from '../support/renderApp';
-import {buildPackage, openUpdateScreen} from './support/updateScreen';
+import {advanceTime, waitForText} from '../support/renderedTime';
+import {buildPackage, openUpdateScreen} from '../support/updateScreen';
+import {connectFromScan, connectToLock, press} from '../support/userActions';
 
 const JOB_TIMEOUT_MS = 30000;
 

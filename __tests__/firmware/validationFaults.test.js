@@ -9,14 +9,14 @@ import {
   choosePackage,
   reusePackage,
 } from '../../src/redux/firmware/packageThunks';
+import {advanceTimers} from '../support/virtualTime';
 import {
   IMAGE_SIZE,
   SECOND_MS,
-  advanceTime,
   buildPackage,
   countFirmwareFrames,
   setUpUpdate,
-} from './support/updateHarness';
+} from './updateSupport';
 
 const OVER_LIMIT_BYTE_COUNT = 16 * 1024 * 1024 + 1;
 
@@ -122,10 +122,10 @@ describe('a missing precondition', () => {
   test.each(PRECONDITIONS)('%s blocks Install', async (_, applyFault) => {
     const app = await setUpUpdate();
     applyFault(app.lock);
-    await advanceTime(2 * SECOND_MS);
+    await advanceTimers(2 * SECOND_MS);
 
     await app.start();
-    await advanceTime(5 * SECOND_MS);
+    await advanceTimers(5 * SECOND_MS);
 
     expect(app.getJob().phase).toBe('validating');
     expect(countFirmwareFrames(app.lock)).toBe(0);
@@ -136,11 +136,11 @@ describe('a missing precondition', () => {
     async (_, applyFault, cureFault) => {
       const app = await setUpUpdate();
       applyFault(app.lock);
-      await advanceTime(2 * SECOND_MS);
+      await advanceTimers(2 * SECOND_MS);
       await app.choose();
 
       cureFault(app.lock);
-      await advanceTime(SECOND_MS);
+      await advanceTimers(SECOND_MS);
       app.install();
 
       expect((await app.finish()).phase).toBe('done');
@@ -156,7 +156,7 @@ describe.each([
     const app = await setUpUpdate({lock: {firmwareVersion}});
 
     await app.start(buildPackage({version}));
-    await advanceTime(5 * SECOND_MS);
+    await advanceTimers(5 * SECOND_MS);
 
     expect(countFirmwareFrames(app.lock)).toBe(0);
   });
@@ -183,7 +183,7 @@ test('the running image is never sent again', async () => {
   const app = await setUpUpdate({lock: {image: file.image}});
 
   await app.start(file, {isConfirmed: true});
-  await advanceTime(5 * SECOND_MS);
+  await advanceTimers(5 * SECOND_MS);
 
   expect(countFirmwareFrames(app.lock)).toBe(0);
 });
@@ -194,9 +194,9 @@ test('a job that was cancelled sends nothing after a reconnect', async () => {
 
   app.store.dispatch(jobClosed());
   app.lock.dropLink();
-  await advanceTime(10 * SECOND_MS);
+  await advanceTimers(10 * SECOND_MS);
   app.install();
-  await advanceTime(10 * SECOND_MS);
+  await advanceTimers(10 * SECOND_MS);
 
   expect(app.lock.isAuthenticated()).toBe(true);
   expect(countFirmwareFrames(app.lock)).toBe(0);
@@ -206,10 +206,10 @@ test('Cancel while the package is being read leaves no job', async () => {
   const app = await setUpUpdate();
   app.adapters.files.queuePickedFile(buildPackage());
   app.store.dispatch(choosePackage());
-  await advanceTime(1);
+  await advanceTimers(1);
 
   app.store.dispatch(jobClosed());
-  await advanceTime(SECOND_MS);
+  await advanceTimers(SECOND_MS);
 
   expect(app.getJob()).toBeNull();
 });
@@ -251,7 +251,7 @@ describe('with a second lock', () => {
     const otherLock = await switchToOtherLock(app);
 
     app.install();
-    await advanceTime(5 * SECOND_MS);
+    await advanceTimers(5 * SECOND_MS);
 
     expect(countFirmwareFrames(otherLock)).toBe(0);
   });
@@ -261,7 +261,7 @@ describe('with a second lock', () => {
     await app.choose();
     await switchToOtherLock(app, {model: 'SL-400'});
 
-    await app.run(reusePackage(app.select(selectLastPackage)));
+    await app.runThunk(reusePackage(app.select(selectLastPackage)));
 
     expect(app.getJob().error).toBe('firmwareWrongModel');
   });

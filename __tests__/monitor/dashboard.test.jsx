@@ -2,8 +2,9 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
 import {connectDevice} from '../../src/redux/connection/connectionThunks';
-import {advanceTime, press, waitForText, waitUntil} from '../support/renderApp';
-import {renderConnectedApp} from './renderConnectedApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {advanceTime, waitForText, waitUntil} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 const TILE_LABEL = /^(Gate|Magnet|Safety input|Safety output|Voltage|Status): /;
 

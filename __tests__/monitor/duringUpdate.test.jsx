@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildPackage, openUpdateScreen} from '../firmware/support/updateScreen';
-import {advanceTime, press} from '../support/renderApp';
+import {advanceTime} from '../support/renderedTime';
+import {buildPackage, openUpdateScreen} from '../support/updateScreen';
+import {press} from '../support/userActions';
 
 const openDashboardDuringUpdate = async () => {
   const app = await openUpdateScreen();

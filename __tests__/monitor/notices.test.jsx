@@ -2,15 +2,12 @@ import {screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
-import {advanceTime, press, waitForText} from '../support/renderApp';
-import {renderConnectedApp} from './renderConnectedApp';
+import {openGateWithStuckOutput} from '../support/lockActions';
+import {renderConnectedApp} from '../support/renderApp';
+import {advanceTime, waitForText} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 const STUCK_OUTPUT_TITLE = 'Safety output did not switch off';
-
-const openGateWithStuckOutput = lock => {
-  lock.setBehavior({isOutputStuckOn: true});
-  lock.setGate('open');
-};
 
 test('the notice names an active error and leads to Diagnostics', async () => {
   await renderConnectedApp({prepareLock: lock => lock.setFault('E104')});

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime, press} from '../support/renderApp';
-import {renderConnectedApp} from './renderConnectedApp';
+import {renderConnectedApp} from '../support/renderApp';
+import {advanceTime} from '../support/renderedTime';
+import {press} from '../support/userActions';
 
 const FRAME_INTERVAL_MS = 200;
 const FRAMES_PER_SECOND = 5;

@@ -12,7 +12,7 @@ import {
   buildNetworkProject,
   buildProject,
   createMaster,
-} from './projectTestData';
+} from '../support/projectBuilders';
 
 const signOff = (projectData, deviceId = 'A') =>
   signOffDevice(projectData, findDevice(projectData, deviceId));

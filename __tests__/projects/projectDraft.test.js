@@ -18,7 +18,8 @@ import {
 } from '../../src/redux/projects/draftThunks';
 import {selectProject} from '../../src/redux/projects/projectsSlice';
 import {saveProject} from '../../src/redux/projects/projectThunks';
-import {buildNetworkProject, startStore} from './projectTestData';
+import {buildNetworkProject} from '../support/projectBuilders';
+import {startStore} from '../support/testStore';
 
 const openSavedProject = async () => {
   const {store} = await startStore();

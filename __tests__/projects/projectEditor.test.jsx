@@ -5,13 +5,13 @@ import {
   createLargeProject,
 } from '../../dev/sampleProjects';
 import {selectProjects} from '../../src/redux/projects/projectsSlice';
-import {fill, press, renderApp} from '../support/renderApp';
-import {buildNetworkProject} from './projectTestData';
-import {renderWithProjects} from './renderWithProjects';
+import {openProject} from '../support/configureScreens';
+import {buildNetworkProject} from '../support/projectBuilders';
+import {renderApp} from '../support/renderApp';
+import {fill, press} from '../support/userActions';
 
 const openEditor = async (projectData = buildNetworkProject()) => {
-  const app = await renderWithProjects(projectData);
-  await press(new RegExp(`^${projectData.project.name},`));
+  const app = await openProject(projectData);
   return {...app, getSaved: () => selectProjects(app.store.getState())[0]};
 };
 

@@ -15,7 +15,7 @@ import {
   createNextDeviceName,
   createUniqueProjectName,
 } from '../../src/domain/uniqueNames';
-import {buildNetworkProject, buildProject} from './projectTestData';
+import {buildNetworkProject, buildProject} from '../support/projectBuilders';
 
 const listTopology = ({devices}) =>
   devices.map(({name, role, masterId, nodeAddress}) =>

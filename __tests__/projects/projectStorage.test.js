@@ -24,7 +24,9 @@ import {
 } from '../../src/redux/projects/storageThunks';
 import {clearLocalData} from '../../src/redux/settings/clearLocalData';
 import storedData from '../fixtures/storedData.v1.json';
-import {buildNetworkProject, startStore} from './projectTestData';
+import {buildNetworkProject} from '../support/projectBuilders';
+import {startStore} from '../support/testStore';
+import {advanceTimers} from '../support/virtualTime';
 
 const DEVICE_INFO = {
   serial: MASTER_SERIAL,
@@ -33,7 +35,7 @@ const DEVICE_INFO = {
 };
 
 const getStateAfterRestart = async adapters =>
-  (await startStore(adapters)).store.getState();
+  (await startStore({adapters})).store.getState();
 
 const WRITE_DELAY_MS = 1000;
 
@@ -132,7 +134,7 @@ test('a slow write does not bring a project back after all data is cleared', asy
   store.dispatch(saveProject(projectData));
 
   store.dispatch(clearLocalData());
-  await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+  await advanceTimers(WRITE_DELAY_MS);
 
   expect([...keyValueStore.entries.keys()]).toEqual([]);
 });
@@ -144,7 +146,7 @@ test('a slow write does not overwrite a later save', async () => {
 
   store.dispatch(saveProject(updateDetails(projectData, {name: 'First'})));
   store.dispatch(saveProject(updateDetails(projectData, {name: 'Second'})));
-  await jest.advanceTimersByTimeAsync(WRITE_DELAY_MS);
+  await advanceTimers(WRITE_DELAY_MS);
 
   expect(selectProjectNames(await getStateAfterRestart(adapters))).toEqual([
     'Second',
@@ -196,7 +198,7 @@ test('a read that fails for one key does not hide the other projects', async () 
 test('saving another project leaves an unreadable one as it is', async () => {
   const {adapters, keyValueStore, key} = await startWithSavedProject();
   keyValueStore.entries.set(key, 'damaged');
-  const {store} = await startStore(adapters);
+  const {store} = await startStore({adapters});
 
   await store.dispatch(saveProject(buildNetworkProject()));
 
@@ -244,7 +246,7 @@ test('a serial lists every project that links it', async () => {
 test('a connected lock is known after a restart', async () => {
   const {store, adapters} = await startStore();
   store.dispatch(connectDevice({serial: MASTER_SERIAL, pin: MASTER_PIN}));
-  await jest.advanceTimersByTimeAsync(3000);
+  await advanceTimers(3000);
 
   const state = await getStateAfterRestart(adapters);
 

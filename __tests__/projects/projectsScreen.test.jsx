@@ -1,15 +1,15 @@
 import {screen} from '@testing-library/react-native';
 
 import {createFullLineProject} from '../../dev/sampleProjects';
+import projectFile from '../fixtures/projectFile.v1.json';
+import {buildNetworkProject} from '../support/projectBuilders';
+import {renderApp, renderWithProjects} from '../support/renderApp';
 import {
   buildPackage,
   getShownProgress,
   openUpdateScreen,
-} from '../firmware/support/updateScreen';
-import projectFile from '../fixtures/projectFile.v1.json';
-import {press, renderApp} from '../support/renderApp';
-import {buildNetworkProject} from './projectTestData';
-import {importText, renderWithProjects} from './renderWithProjects';
+} from '../support/updateScreen';
+import {importText, press} from '../support/userActions';
 
 test('a card shows name, site, device count, sign-off count and modified date', async () => {
   await renderWithProjects(createFullLineProject());

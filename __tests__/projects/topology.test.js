@@ -4,7 +4,11 @@ import {
   findTopologyErrors,
   getSlaveDefaults,
 } from '../../src/domain/topology';
-import {buildProject, createMaster, createSlave} from './projectTestData';
+import {
+  buildProject,
+  createMaster,
+  createSlave,
+} from '../support/projectBuilders';
 
 const buildDevices = (...devices) => buildProject(...devices).devices;
 

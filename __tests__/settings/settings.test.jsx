@@ -1,17 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {SAMPLE_FIRMWARE_FILES} from '../../dev/samplePackages';
-import {SAMPLE_PROJECT_FILES} from '../../dev/sampleProjects';
 import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
-import {
-  connectToLock,
-  press,
-  renderApp,
-  waitForText,
-} from '../support/renderApp';
-
-const queueSampleFile = (adapters, {name, createBytes}) =>
-  adapters.files.queuePickedFile({name, bytes: createBytes()});
+import {buildNetworkProject} from '../support/projectBuilders';
+import {renderApp, renderWithProjects} from '../support/renderApp';
+import {waitForText} from '../support/renderedTime';
+import {buildPackage, openUpdateScreen} from '../support/updateScreen';
+import {connectToLock, press} from '../support/userActions';
 
 const renderSettings = async () => {
   const app = await renderApp();
@@ -78,10 +72,7 @@ test('a setting that cannot be stored is reported', async () => {
 });
 
 test('clearing all data removes every key and stored file', async () => {
-  const {adapters} = await renderApp();
-  queueSampleFile(adapters, SAMPLE_PROJECT_FILES[0]);
-  await press('Import');
-  await press('Close');
+  const {adapters} = await renderWithProjects(buildNetworkProject());
   await adapters.files.writeStoredFile('firmware.zip', Uint8Array.of(1));
   await press('Settings');
   expect(adapters.keyValueStore.entries.size).toBeGreaterThan(0);
@@ -114,12 +105,8 @@ test('data that cannot be cleared is reported', async () => {
 });
 
 test('clearing all data is unavailable during an update', async () => {
-  const {adapters, site} = await renderApp();
-  await connectToLock(site.getLock(STANDALONE_SERIAL));
-  await press('Update');
-  queueSampleFile(adapters, SAMPLE_FIRMWARE_FILES[0]);
-  await press('Choose package');
-  await press('Install');
+  const {install} = await openUpdateScreen();
+  await install(buildPackage({imageSize: 1024 * 1024}));
   await waitForText('In progress');
 
   await press('Go back');

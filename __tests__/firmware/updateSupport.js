@@ -1,24 +1,21 @@
-import {createFakeDeviceLink} from '../../../dev/fakeDeviceLink';
-import {buildFirmwarePackage} from '../../../dev/samplePackages';
-import {createSite} from '../../../dev/simulator/site';
-import {createMemoryAdapters} from '../../../dev/standIns/createMemoryAdapters';
-import {isJobFinished} from '../../../src/domain/firmwareJob';
-import {createI18n} from '../../../src/i18n/createI18n';
-import {connectDevice} from '../../../src/redux/connection/connectionThunks';
-import {createAppStore} from '../../../src/redux/createAppStore';
+import {buildFirmwarePackage} from '../../dev/samplePackages';
+import {createSite} from '../../dev/simulator/site';
+import {createMemoryAdapters} from '../../dev/standIns/createMemoryAdapters';
+import {isJobFinished} from '../../src/domain/firmwareJob';
+import {createI18n} from '../../src/i18n/createI18n';
 import {
   selectFirmwareJob,
   selectUpdateProgress,
-} from '../../../src/redux/firmware/firmwareSlice';
-import {installFirmware} from '../../../src/redux/firmware/jobThunks';
-import {choosePackage} from '../../../src/redux/firmware/packageThunks';
-import {startApp} from '../../../src/redux/startApp';
+} from '../../src/redux/firmware/firmwareSlice';
+import {installFirmware} from '../../src/redux/firmware/jobThunks';
+import {choosePackage} from '../../src/redux/firmware/packageThunks';
+import {startStore} from '../support/testStore';
+import {advanceTimers, advanceUntil} from '../support/virtualTime';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const IMAGE_SIZE = 64 * 1024;
 
-const MAX_JOB_DURATION_MS = 60 * MINUTE_MS;
 const FIRMWARE_FRAME_NAMES = [
   'startFirmwareTransfer',
   'firmwareChunk',
@@ -30,30 +27,6 @@ const i18n = createI18n('en');
 
 export const buildPackage = options =>
   buildFirmwarePackage({imageSize: IMAGE_SIZE, ...options});
-
-export const advanceTime = durationMs =>
-  jest.advanceTimersByTimeAsync(durationMs);
-
-/** Fires one timer after the other until `isMet` returns true. */
-export const advanceUntil = async (isMet, timeoutMs = MAX_JOB_DURATION_MS) => {
-  const deadline = Date.now() + timeoutMs;
-  await advanceTime(0);
-  while (!isMet()) {
-    if (Date.now() > deadline || jest.getTimerCount() === 0) {
-      throw new Error(`condition not met: ${isMet} timeoutMs=${timeoutMs}`);
-    }
-    await jest.advanceTimersToNextTimerAsync();
-  }
-};
-
-export const advanceUntilSettled = async promise => {
-  let isSettled = false;
-  const settledPromise = promise.finally(() => {
-    isSettled = true;
-  });
-  await advanceUntil(() => isSettled);
-  return settledPromise;
-};
 
 export const countFirmwareFrames = lock =>
   FIRMWARE_FRAME_NAMES.reduce(
@@ -89,13 +62,11 @@ const expectInvariants = ({job, lock, adapters, activeImage, image}) => {
 /** Starts the app's store without a screen and without a connection. */
 const openApp = async context => {
   const {site, adapters} = context;
-  const store = createAppStore({
-    ...adapters,
-    deviceLink: createFakeDeviceLink(site),
+  const {store, select, runThunk, connectLock} = await startStore({
+    site,
+    adapters,
   });
-  await store.dispatch(startApp());
 
-  const select = selector => selector(store.getState());
   const getJob = () => select(selectFirmwareJob);
   const getProgress = () => select(selectUpdateProgress);
   const progressReports = [];
@@ -105,12 +76,9 @@ const openApp = async context => {
     }
   });
 
-  const run = thunk => advanceUntilSettled(store.dispatch(thunk));
-
   const connect = async (lock = context.lock) => {
-    await run(connectDevice({serial: lock.serial, pin: lock.pin}));
+    await connectLock(lock);
     Object.assign(context, {lock});
-    await advanceTime(400);
   };
 
   const choose = async (file = buildPackage()) => {
@@ -121,7 +89,7 @@ const openApp = async context => {
       bytes: lock.getRunningImage().bytes.slice(),
     };
     adapters.files.queuePickedFile(file);
-    await run(choosePackage());
+    await runThunk(choosePackage());
     return getJob();
   };
 
@@ -146,7 +114,7 @@ const openApp = async context => {
     store,
     progressReports,
     select,
-    run,
+    runThunk,
     getJob,
     getProgress,
     connect,
@@ -171,7 +139,7 @@ const openApp = async context => {
         Object.fromEntries(adapters.keyValueStore.entries),
       );
       storageCopy.files.storedFiles = new Map(adapters.files.storedFiles);
-      await advanceTime(closedMs);
+      await advanceTimers(closedMs);
       return openApp({...context, adapters: storageCopy});
     },
   };

@@ -1,14 +1,11 @@
 import {screen} from '@testing-library/react-native';
 
-import {buildFirmwarePackage} from '../../../dev/samplePackages';
-import {STANDALONE_SERIAL} from '../../../dev/simulator/sampleSite';
-import {selectFirmwareJob} from '../../../src/redux/firmware/firmwareSlice';
-import {
-  connectToLock,
-  press,
-  renderApp,
-  waitUntil,
-} from '../../support/renderApp';
+import {buildFirmwarePackage} from '../../dev/samplePackages';
+import {STANDALONE_SERIAL} from '../../dev/simulator/sampleSite';
+import {selectFirmwareJob} from '../../src/redux/firmware/firmwareSlice';
+import {renderConnectedApp} from './renderApp';
+import {waitUntil} from './renderedTime';
+import {press} from './userActions';
 
 export const buildPackage = options =>
   buildFirmwarePackage({imageSize: 128 * 1024, ...options});
@@ -20,9 +17,7 @@ export const getShownProgress = () =>
 
 /** Renders the app and opens Firmware update for a lock in standby on 2.3.1. */
 export const openUpdateScreen = async () => {
-  const app = await renderApp();
-  const lock = app.site.getLock(STANDALONE_SERIAL);
-  await connectToLock(lock);
+  const app = await renderConnectedApp({serial: STANDALONE_SERIAL});
   await press('Update');
 
   const getJob = () => selectFirmwareJob(app.store.getState());
@@ -34,7 +29,6 @@ export const openUpdateScreen = async () => {
 
   return {
     ...app,
-    lock,
     getJob,
     choose,
     install: async file => {

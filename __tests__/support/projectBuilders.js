@@ -1,10 +1,5 @@
-import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
-import {createSampleSite} from '../../dev/simulator/sampleSite';
-import {createMemoryAdapters} from '../../dev/standIns/createMemoryAdapters';
 import {createProject} from '../../src/domain/project';
 import {addDevice} from '../../src/domain/projectEdits';
-import {createAppStore} from '../../src/redux/createAppStore';
-import {startApp} from '../../src/redux/startApp';
 
 /** Each device's id is its name, so that tests can refer to it. */
 export const buildProject = (...devices) =>
@@ -36,14 +31,3 @@ export const buildNetworkProject = () =>
     createSlave('B', 'Main', 2),
     {name: 'Hatch'},
   );
-
-/** A started store. Pass the `adapters` of an earlier one to restart the app. */
-export const startStore = async (adapters = createMemoryAdapters()) => {
-  const site = createSampleSite();
-  const store = createAppStore({
-    ...adapters,
-    deviceLink: createFakeDeviceLink(site),
-  });
-  await store.dispatch(startApp());
-  return {store, adapters, site};
-};

@@ -1,26 +1,7 @@
 import {createFakeDeviceLink} from '../../dev/fakeDeviceLink';
 import {MASTER_SERIAL, createSampleSite} from '../../dev/simulator/sampleSite';
 import {createDeviceSession} from '../../src/device/deviceSession';
-
-export const advance = durationMs => jest.advanceTimersByTimeAsync(durationMs);
-
-/** Advances virtual time until `promise` settles, and settles like it. */
-export const settle = async (promise, timeoutMs = 120000) => {
-  let isSettled = false;
-  const markSettled = () => {
-    isSettled = true;
-  };
-  promise.then(markSettled, markSettled);
-  const deadline = Date.now() + timeoutMs;
-  await advance(0);
-  while (!isSettled) {
-    if (Date.now() >= deadline) {
-      throw new Error(`promise did not settle: timeoutMs=${timeoutMs}`);
-    }
-    await advance(10);
-  }
-  return promise;
-};
+import {advanceTimers, advanceUntilSettled} from './virtualTime';
 
 /** @returns {Array} Fills with the payload of each `eventName` event. */
 export const recordEvents = (session, eventName) => {
@@ -47,7 +28,8 @@ export const createTestSession = ({serial = MASTER_SERIAL, phone} = {}) => {
     session,
     states,
     getState: () => states.at(-1),
-    connect: (pin = lock.pin) => settle(session.connect({serial, pin})),
+    connect: (pin = lock.pin) =>
+      advanceUntilSettled(session.connect({serial, pin})),
   };
 };
 
@@ -55,6 +37,6 @@ export const createTestSession = ({serial = MASTER_SERIAL, phone} = {}) => {
 export const connectTestSession = async options => {
   const context = createTestSession(options);
   await context.connect();
-  await advance(400);
+  await advanceTimers(400);
   return context;
 };

@@ -1,15 +1,8 @@
-import {act} from '@testing-library/react-native';
-
 import {createSampleSiteProject} from '../../dev/sampleProjects';
-import {MASTER_SERIAL} from '../../dev/simulator/sampleSite';
 import {selectProject} from '../../src/redux/projects/projectsSlice';
-import {renderWithProjects} from '../projects/renderWithProjects';
-import {
-  advanceTime,
-  connectToLock,
-  press,
-  waitForText,
-} from '../support/renderApp';
+import {renderConnectedApp, renderWithProjects} from './renderApp';
+import {waitForText} from './renderedTime';
+import {press} from './userActions';
 
 /** Opens the Project Editor. `getSavedDevice` reads the saved project, not the draft. */
 export const openProject = async (projectData = createSampleSiteProject()) => {
@@ -25,24 +18,16 @@ export const openProject = async (projectData = createSampleSiteProject()) => {
 };
 
 /** Connects to the sample master and follows the Dashboard link `linkName`. */
-export const openOnMaster = async (linkName, {projects = [], state} = {}) => {
-  const context = await renderWithProjects(...projects);
-  const lock = context.site.getLock(MASTER_SERIAL);
-  lock.update(state);
-  await connectToLock(lock);
+export const openOnMaster = async (linkName, {projects, state} = {}) => {
+  const app = await renderConnectedApp({
+    projects,
+    prepareLock: lock => lock.update(state),
+  });
   await press(linkName);
-  return {...context, lock};
+  return app;
 };
 
 export const writeAndWait = async text => {
   await press('Write');
   return waitForText(text);
-};
-
-/** Applies a change to the simulated site, and renders the next second. */
-export const changeSite = async applyChange => {
-  await act(async () => {
-    applyChange();
-  });
-  await advanceTime(1000);
 };

@@ -1,7 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {renderConnectedApp} from '../monitor/renderConnectedApp';
-import {press, waitUntil} from '../support/renderApp';
+import {renderConnectedApp} from './renderApp';
+import {waitUntil} from './renderedTime';
+import {press} from './userActions';
 
 const VIEWPORT = {width: 390, height: 900};
 const SCROLL_STEP = 800;
