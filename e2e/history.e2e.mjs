@@ -10,6 +10,7 @@ import {
 import {testApp} from './previewFixture.mjs';
 
 const SCROLL_DURATION_MS = 2000;
+const EVENT_ROW = /^(Error|Warning|Info) \w+, /;
 const DEVICE_TEXT = '=HYPERLINK("x"), then\na second line';
 
 testApp(
@@ -40,7 +41,7 @@ testApp('a new event comes into view at the top of the history', async app => {
   await app.connect(MASTER_SERIAL);
   await app.press('Diagnostics');
   await app.press('History', 'tab');
-  await app.waitForText('Today');
+  await app.getByRole('button', EVENT_ROW).first().waitFor();
   await app.page.waitForTimeout(SCROLL_DURATION_MS);
 
   await createLockCaller(app, MASTER_SERIAL)('addEvent', {code: 'I303'});

@@ -10,7 +10,7 @@ test('acceptance 8: "Use project" on the one differing row makes the lock report
   const {lock} = await renderConnectedApp({
     serial: STANDALONE_SERIAL,
     projects: [createSampleSiteProject()],
-    prepareLock: item => item.setLockInput(true),
+    prepareLock: simulatedLock => simulatedLock.setLockInput(true),
   });
   await press('Compare & sync');
   await press(/^Service hatch, /);

@@ -93,7 +93,7 @@ test('open items list each device that is not signed off, with its status', asyn
 test('a failed test is an open item with its date', async () => {
   const {text} = await shareReport(
     updateDevice(buildSignedOffProject(), 'Hatch', {
-      testFailedAt: '2027-01-08T12:00:00.000Z',
+      testFailedAt: new Date(2027, 0, 8, 12).toISOString(),
     }),
   );
 

@@ -104,6 +104,17 @@ test('a lock that answers with another serial receives no PIN and no frame', asy
   expect(lock.getReceivedFrames()).toEqual([]);
 });
 
+test('device info with another serial fails the connection', async () => {
+  const {lock, connect} = createTestSession();
+  lock.interceptFrames({
+    direction: 'toLock',
+    name: 'readDeviceInfo',
+    onMatch: () => lock.update({serial: 'SL999999'}),
+  });
+
+  await expect(connect()).rejects.toMatchObject({code: 'serialMismatch'});
+});
+
 test.each([
   [{attErrorCode: 5}],
   [{attErrorCode: 15}],

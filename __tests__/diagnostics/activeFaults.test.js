@@ -34,7 +34,7 @@ test('a new fault becomes active without another read', async () => {
 
 test('a cleared fault leaves the list', async () => {
   const {lock, select} = await startConnectedStore({
-    prepareLock: item => item.setFault('E104'),
+    prepareLock: simulatedLock => simulatedLock.setFault('E104'),
   });
 
   lock.setFault('E104', false);
@@ -118,7 +118,7 @@ test('the faults of one lock are gone after connecting to another', async () => 
 
 test('a fault can be cleared after the simulator has replaced its log', async () => {
   const {lock, select} = await startConnectedStore({
-    prepareLock: item => item.setFault('E104'),
+    prepareLock: simulatedLock => simulatedLock.setFault('E104'),
   });
   lock.setEventCount(10);
 

@@ -6,13 +6,16 @@ import {
   interceptEventFrame,
   refuseRequests,
 } from '../support/lockActions';
-import {advanceTime, waitForText} from '../support/renderedTime';
+import {advanceTime, waitForText, waitUntil} from '../support/renderedTime';
 import {press} from '../support/userActions';
 
 const NO_FAULTS = 'No warnings or errors';
 const EVENT_ROW = /^(Error|Warning|Info) \w+, /;
 
 const refuseEventReads = lock => refuseRequests(lock, 'readEvents');
+
+const waitForEventRows = () =>
+  waitUntil(() => screen.queryAllByLabelText(EVENT_ROW)[0]);
 
 describe('Active', () => {
   test('a new fault appears with its code, text and suggested action', async () => {
@@ -50,8 +53,8 @@ describe('Active', () => {
   });
 
   test('known faults stay, marked as out of date, when the link drops', async () => {
-    const {lock} = await openDiagnostics(/^Active/, item =>
-      item.setFault('E104'),
+    const {lock} = await openDiagnostics(/^Active/, simulatedLock =>
+      simulatedLock.setFault('E104'),
     );
 
     lock.setInRange(false);
@@ -124,10 +127,10 @@ describe('History', () => {
   });
 
   test('paging continues after "Try again" on a failed page', async () => {
-    const {lock} = await openDiagnostics('History', item =>
-      item.setEventCount(70),
+    const {lock} = await openDiagnostics('History', simulatedLock =>
+      simulatedLock.setEventCount(70),
     );
-    await waitForText('Today');
+    await waitForEventRows();
     refuseEventReads(lock);
     await scrollHistoryTo('Try again');
     lock.setBehavior({forcedStatuses: {}});
@@ -139,7 +142,7 @@ describe('History', () => {
 
   test('an event whose frame was corrupted appears all the same', async () => {
     const {lock} = await openDiagnostics('History');
-    await waitForText('Today');
+    await waitForEventRows();
     interceptEventFrame(lock, {action: 'corrupt'});
 
     lock.addEvent({code: 'I303'});
@@ -157,7 +160,7 @@ describe('History', () => {
 
   test('a failed export says that nothing was exported', async () => {
     const {lock} = await openDiagnostics('History');
-    await waitForText('Today');
+    await waitForEventRows();
     refuseEventReads(lock);
 
     await press('Export history');

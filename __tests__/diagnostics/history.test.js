@@ -86,9 +86,9 @@ describe('paging', () => {
 
   test('clearing a fault beyond the loaded pages adds no row', async () => {
     const {lock, runThunk, select} = await startConnectedStore({
-      prepareLock: item => {
-        item.setFault('W204');
-        addInfoEvents(item, 60);
+      prepareLock: simulatedLock => {
+        simulatedLock.setFault('W204');
+        addInfoEvents(simulatedLock, 60);
       },
     });
     await runThunk(loadOlderEvents());
@@ -101,7 +101,7 @@ describe('paging', () => {
 
   test('a loaded fault becomes cleared although its update was corrupted', async () => {
     const {lock, runThunk, select} = await startConnectedStore({
-      prepareLock: item => item.setFault('W204'),
+      prepareLock: simulatedLock => simulatedLock.setFault('W204'),
     });
     await runThunk(loadOlderEvents());
     interceptEventFrame(lock, {action: 'corrupt'});

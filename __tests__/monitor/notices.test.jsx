@@ -25,7 +25,7 @@ test('the notice says why the output of a healthy lock is off', async () => {
 
 test('a wear warning does not hide why the output is off', async () => {
   const {lock} = await renderConnectedApp({
-    prepareLock: item => item.setFault('W205'),
+    prepareLock: simulatedLock => simulatedLock.setFault('W205'),
   });
 
   lock.setSafetyInput('tripped');
@@ -43,7 +43,7 @@ test.each([
   '%s reports an output that stays ON with the gate open',
   async (_screenName, linkName) => {
     const {lock} = await renderConnectedApp({
-      prepareLock: item => item.setFault('W205'),
+      prepareLock: simulatedLock => simulatedLock.setFault('W205'),
     });
     if (linkName) {
       await press(linkName);

@@ -22,11 +22,13 @@ const findEnclosingLabel = element =>
  * rendered. A component that renders gives its native views new props objects.
  */
 const listRegionsRenderedByFrame = async () => {
-  const previousProps = new Map(listElements().map(item => [item, item.props]));
+  const previousProps = new Map(
+    listElements().map(element => [element, element.props]),
+  );
   await advanceTime(FRAME_INTERVAL_MS);
   const labels = listElements()
-    .filter(item => typeof item.type === 'string')
-    .filter(item => previousProps.get(item) !== item.props)
+    .filter(element => typeof element.type === 'string')
+    .filter(element => previousProps.get(element) !== element.props)
     .map(findEnclosingLabel);
   return [...new Set(labels)];
 };
