@@ -185,6 +185,10 @@ test.each([
     document => Object.assign(document, {schemaVersion: 2, devices: 'moved'}),
   ],
   [
+    'The file has format version 3, and this app reads version 1',
+    ({project}) => (project.schemaVersion = 3),
+  ],
+  [
     'Field schemaVersion: The value must be the number 1.',
     document => (document.schemaVersion = '1'),
   ],
