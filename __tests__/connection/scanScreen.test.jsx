@@ -19,6 +19,14 @@ const openScan = async siteOptions => {
   return {...app, lock: site.getLock(MASTER_SERIAL)};
 };
 
+const scanWithoutLocks = async () => {
+  const {site} = await renderApp();
+  site.locks.forEach(lock => lock.setInRange(false));
+  await press('Connect device');
+  await advanceTime(10000);
+  return site;
+};
+
 const submitPin = async pin => {
   await press(MASTER_ROW_NAME);
   await fill('Device PIN', pin);
@@ -76,13 +84,14 @@ describe('the list', () => {
     expect(queryMasterRow()).toBeNull();
   });
 
-  test('after 10 s without a lock the causes show, and the scan continues', async () => {
-    const site = createSampleSite();
-    site.locks.forEach(lock => lock.setInRange(false));
-    await renderApp({site});
-    await press('Connect device');
-    await advanceTime(10000);
+  test('after 10 s without a lock the causes show', async () => {
+    await scanWithoutLocks();
+
     expect(screen.getByText('No devices found')).toBeOnTheScreen();
+  });
+
+  test('the scan continues after "No devices found"', async () => {
+    const site = await scanWithoutLocks();
 
     site.getLock(MASTER_SERIAL).setInRange(true);
 

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import {selectSerial} from '../../src/redux/connection/connectionSlice';
-import {advanceTime, waitForText} from '../support/renderedTime';
+import {advanceTime, changeSite, waitForText} from '../support/renderedTime';
 import {buildPackage, openUpdateScreen} from '../support/updateScreen';
 import {connectFromScan, connectToLock, press} from '../support/userActions';
 
@@ -9,12 +9,7 @@ const JOB_TIMEOUT_MS = 30000;
 
 const getInstallButton = () => screen.getByRole('button', {name: 'Install'});
 
-const changeLock = async applyChange => {
-  await act(async () => applyChange());
-  await advanceTime(1600);
-};
-
-test('a checked package shows both versions, its checksum and the restart warning', async () => {
+test('a checked package shows both versions and its checksum', async () => {
   const file = buildPackage();
   const {choose} = await openUpdateScreen();
 
@@ -22,7 +17,16 @@ test('a checked package shows both versions, its checksum and the restart warnin
 
   expect(screen.getByLabelText('Installed: 2.3.1')).toBeOnTheScreen();
   expect(screen.getByLabelText('Package: 2.4.0')).toBeOnTheScreen();
-  expect(screen.getByText(new RegExp(file.sha256.slice(0, 8)))).toBeTruthy();
+  expect(
+    screen.getByText(new RegExp(file.sha256.slice(0, 8))),
+  ).toBeOnTheScreen();
+});
+
+test('a checked package warns about the restart', async () => {
+  const {choose} = await openUpdateScreen();
+
+  await choose();
+
   expect(screen.getByText(/fail-safe lock cannot hold/)).toBeOnTheScreen();
 });
 
@@ -30,11 +34,11 @@ test('Install follows the supply voltage live and gives its reason', async () =>
   const {choose, lock} = await openUpdateScreen();
   await choose();
 
-  await changeLock(() => lock.setVoltage(19.96));
+  await changeSite(() => lock.setVoltage(19.96));
   expect(getInstallButton()).toBeDisabled();
   expect(screen.getByLabelText(/Supply.*Not met, 19.96 V/)).toBeOnTheScreen();
 
-  await changeLock(() => lock.setVoltage(20));
+  await changeSite(() => lock.setVoltage(20));
   expect(getInstallButton()).toBeEnabled();
 });
 
@@ -42,7 +46,7 @@ test('stale telemetry disables Install and shows no reading', async () => {
   const {choose, lock} = await openUpdateScreen();
   await choose();
 
-  await changeLock(() => lock.setBehavior({isTelemetryPaused: true}));
+  await changeSite(() => lock.setBehavior({isTelemetryPaused: true}));
 
   expect(getInstallButton()).toBeDisabled();
   expect(screen.getByLabelText('Lock in standby: No data')).toBeOnTheScreen();
@@ -77,7 +81,7 @@ test('after Cancel the last package is offered again', async () => {
   expect(getInstallButton()).toBeEnabled();
 });
 
-test('a transfer shows speed, time left and both slots, and no Cancel', async () => {
+test('a transfer shows speed, time left and both slots', async () => {
   const {install, waitForPercent} = await openUpdateScreen();
 
   await install();
@@ -87,6 +91,14 @@ test('a transfer shows speed, time left and both slots, and no Cancel', async ()
   expect(screen.getByText(/About \d s left/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Slot A: 2.3.1, Active')).toBeOnTheScreen();
   expect(screen.getByLabelText('Slot B: 2.4.0, Receiving')).toBeOnTheScreen();
+});
+
+test('a transfer offers no Cancel', async () => {
+  const {install, waitForPercent} = await openUpdateScreen();
+
+  await install();
+  await waitForPercent(1);
+
   expect(screen.queryByRole('button', {name: 'Cancel'})).toBeNull();
 });
 
@@ -115,12 +127,14 @@ test('"Try again" completes a job that failed on low voltage', async () => {
   const {install, lock, waitForPercent} = await openUpdateScreen();
   await install();
   await waitForPercent(30);
-  await changeLock(() => lock.setVoltage(19));
-  await changeLock(() => lock.setVoltage(24));
+  await changeSite(() => lock.setVoltage(19));
+  await changeSite(() => lock.setVoltage(24));
 
   await press('Try again');
 
-  expect(await waitForText('Firmware updated', JOB_TIMEOUT_MS)).toBeTruthy();
+  expect(
+    await waitForText('Firmware updated', JOB_TIMEOUT_MS),
+  ).toBeOnTheScreen();
 });
 
 test('"Try again" has the restart warning beside it', async () => {
@@ -128,7 +142,7 @@ test('"Try again" has the restart warning beside it', async () => {
   await install();
   await waitForPercent(30);
 
-  await changeLock(() => lock.setVoltage(19));
+  await changeSite(() => lock.setVoltage(19));
 
   expect(screen.getByRole('button', {name: 'Try again'})).toBeOnTheScreen();
   expect(screen.getByText(/cannot hold the gate/)).toBeOnTheScreen();
