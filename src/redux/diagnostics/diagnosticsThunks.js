@@ -108,12 +108,18 @@ export const loadUsage =
       }),
     );
 
+/** "2027-01-11" in the phone's time zone, like the days in the History list. */
+const formatLocalIsoDate = date =>
+  [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map(part => String(part).padStart(2, '0'))
+    .join('-');
+
 const createHistoryFile = (events, state) => {
   const {t} = createI18n(selectLanguage(state));
   const stem = t('diagnostics.export.fileName', {
     name: selectDeviceName(state),
     serial: selectSerial(state),
-    date: new Date().toISOString().split('T')[0],
+    date: formatLocalIsoDate(new Date()),
   });
   return {
     fileName: createFileName(stem, 'csv'),
