@@ -23,6 +23,18 @@ const pressInPanel = async (app, ...labels) => {
   }
 };
 
+/** Starts an update whose link drops at 40% and stays down for `downLabel`. */
+const installWithLinkDrop = async (app, downLabel) => {
+  await app.connect(STANDALONE_SERIAL);
+  await pressInPanel(
+    app,
+    'Update tab',
+    'Drop link at: 40%',
+    `Stay down for: ${downLabel}`,
+  );
+  await installSamplePackage(app);
+};
+
 testApp('the drawer switches Bluetooth off at phone width', async app => {
   await pressInPanel(app, 'open', 'Phone tab', 'Bluetooth: Off', 'close');
 
@@ -64,15 +76,7 @@ testApp(
 testApp(
   'the panel drops the link at 40% of an update, which then finishes',
   async app => {
-    await app.connect(STANDALONE_SERIAL);
-    await pressInPanel(
-      app,
-      'Update tab',
-      'Drop link at: 40%',
-      'Stay down for: 5 s',
-    );
-
-    await installSamplePackage(app);
+    await installWithLinkDrop(app, '5 s');
 
     await app.waitForText(/^Resumed from 4\d%$/, {timeout: UPDATE_TIMEOUT_MS});
     await app.waitForText('Firmware updated', {timeout: UPDATE_TIMEOUT_MS});
@@ -83,15 +87,10 @@ testApp(
 testApp(
   'a lock keeps its unfinished transfer across a reload',
   async app => {
-    await app.connect(STANDALONE_SERIAL);
-    await pressInPanel(
-      app,
-      'Update tab',
-      'Drop link at: 40%',
-      'Stay down for: 6 min',
-    );
-    await installSamplePackage(app);
-    await app.page.getByText(/^Link down/).waitFor();
+    await installWithLinkDrop(app, '6 min');
+    await app.page
+      .getByText(/^Link down/)
+      .waitFor({timeout: UPDATE_TIMEOUT_MS});
 
     await app.page.reload();
 

@@ -10,7 +10,8 @@ const dragDelaySlider = async (app, startX) => {
   await createProject(app, 'Line 3');
   await app.press('Add device');
   const slider = app.getByLabel('Release delay slider');
-  await slider.scrollIntoViewIfNeeded();
+  // Hovering waits until the slider has stopped moving and nothing covers it.
+  await slider.hover();
   const {x, y, width, height} = await slider.boundingBox();
 
   const {mouse} = app.page;
