@@ -10,8 +10,8 @@ const dragDelaySlider = async (app, startX) => {
   await createProject(app, 'Line 3');
   await app.press('Add device');
   const slider = app.getByLabel('Release delay slider');
-  // Hovering waits until the slider has stopped moving and nothing covers it.
-  await slider.hover();
+  // Hovering waits until the thumb has stopped moving and accepts touches.
+  await slider.hover({position: {x: THUMB_RADIUS, y: THUMB_RADIUS}});
   const {x, y, width, height} = await slider.boundingBox();
 
   const {mouse} = app.page;

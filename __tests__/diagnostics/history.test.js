@@ -169,18 +169,22 @@ describe('export', () => {
     expect(Papa.parse(text, {header: true}).data).toHaveLength(120);
   });
 
-  test('the file is named after the lock and the day', async () => {
-    const {adapters, runThunk} = await startConnectedStore();
+  test.each([0, 23])(
+    'at %i:30 the file is named after the lock and the local day',
+    async hour => {
+      jest.setSystemTime(new Date(2027, 0, 11, hour, 30));
+      const {adapters, runThunk} = await startConnectedStore();
 
-    await runThunk(exportHistory());
+      await runThunk(exportHistory());
 
-    expect(adapters.share.sharedFiles).toMatchObject([
-      {
-        fileName: 'History SL240101 2027-01-11 Main gate.csv',
-        mimeType: 'text/csv',
-      },
-    ]);
-  });
+      expect(adapters.share.sharedFiles).toMatchObject([
+        {
+          fileName: 'History SL240101 2027-01-11 Main gate.csv',
+          mimeType: 'text/csv',
+        },
+      ]);
+    },
+  );
 
   test('an incomplete read shares nothing and reports the error', async () => {
     const {lock, adapters, runThunk, select} = await startConnectedStore();
