@@ -166,3 +166,18 @@ test('after a link drop during a write, the reconnect reports what the master ho
     await waitForText('It holds the network that was sent.'),
   ).toBeVisible();
 });
+
+test('"Attach as planned" attaches the planned slaves and no other node', async () => {
+  const {lock} = await openOnMaster('Network', {
+    projects: [createSampleSiteProject()],
+    state: {nodeTable: []},
+  });
+
+  await press('Attach as planned');
+  await writeAndWait(VERIFIED_TEXT);
+
+  expect(lock.getNodeTable()).toEqual([
+    {serial: SECOND_SLAVE_SERIAL, nodeAddress: 2},
+    {serial: FIRST_SLAVE_SERIAL, nodeAddress: 1},
+  ]);
+});

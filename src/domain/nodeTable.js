@@ -106,6 +106,26 @@ export const chooseNodeAddress = (master, table, preferredAddress) =>
     : findNextFreeAddress(toDevices(master, table), MASTER_ID);
 
 /**
+ * Attaches each planned slave that is on the bus and not in `table`, at its
+ * planned address. A node outside the plan is never attached.
+ *
+ * @returns {NodeEdits}
+ */
+export const createPlannedAttachEdits = (nodes, table, plannedSlaves) =>
+  Object.fromEntries(
+    plannedSlaves
+      .filter(
+        ({serial}) =>
+          nodes.some(node => node.serial === serial) &&
+          !table.some(node => node.serial === serial),
+      )
+      .map(({serial, nodeAddress}) => [
+        serial,
+        {isAttached: true, nodeAddress},
+      ]),
+  );
+
+/**
  * @typedef {Object} PlanDifference
  * @property {'otherAddress'|'notAttached'|'notFound'|'notPlanned'} kind
  * @property {string|null} serial

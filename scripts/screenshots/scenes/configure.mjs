@@ -213,6 +213,14 @@ export const scenes = {
     await captureEnd(app, capture, 'write-no-telemetry');
   },
 
+  unattachedNetwork: async (app, capture) => {
+    await importSample(app, 'Line 3.json');
+    await createLockCaller(app, MASTER_SERIAL)('update', {nodeTable: []});
+    await openNetwork(app);
+    await app.waitForText('Attach as planned');
+    await capture('live-unattached');
+  },
+
   liveNetwork: async (app, capture) => {
     await importSample(app, 'Line 3.json', 'Close');
     await createLockCaller(app, SECOND_SLAVE_SERIAL)('setGate', 'open');

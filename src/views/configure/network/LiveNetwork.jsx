@@ -17,12 +17,14 @@ import NodeStateChip from './NodeStateChip';
  * Other props go to NetworkDiagram.
  *
  * @param {Object[]} props.nodes From `applyNodeEdits`.
+ * @param {Object} [props.unattachedAction] Shown above the unattached nodes.
  */
 const LiveNetwork = ({
   master,
   nodes,
   isFresh,
   getName,
+  unattachedAction,
   onAttach,
   onDetach,
   ...diagramProps
@@ -92,7 +94,10 @@ const LiveNetwork = ({
       )}
       {unattachedRows.length > 0 && (
         <>
-          <SectionHeader title={t('network.notAttached')} />
+          <SectionHeader
+            title={t('network.notAttached')}
+            action={unattachedAction}
+          />
           <ListCard>
             {unattachedRows.map(({serial, name, subtitle, details}) => (
               <NodeRow

@@ -7,6 +7,7 @@ import {
   applyNodeEdits,
   chooseNodeAddress,
   createNodeTable,
+  createPlannedAttachEdits,
   findDifferingSerials,
   findNodeErrors,
 } from '../../../domain/nodeTable';
@@ -59,6 +60,12 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
   const lacksReadBack = result?.status === 'failed' && !result.readBack;
   const errors = findNodeErrors(master, table, getName);
   const invalidSerials = Object.keys(errors);
+
+  const plannedEdits = createPlannedAttachEdits(nodes, table, plannedSlaves);
+  const attachPlannedAction = Object.keys(plannedEdits).length > 1 && {
+    label: t('network.attachAsPlanned'),
+    onPress: () => setEdits(previous => ({...previous, ...plannedEdits})),
+  };
 
   const editNode = (serial, isAttached, nodeAddress) =>
     setEdits(previous => ({...previous, [serial]: {isAttached, nodeAddress}}));
@@ -114,6 +121,7 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         isFresh={isFresh}
         errors={errors}
         getName={getName}
+        unattachedAction={attachPlannedAction}
         createTargetRef={createTargetRef}
         onAddressChange={(serial, address) => editNode(serial, true, address)}
         onAttach={handleAttach}
