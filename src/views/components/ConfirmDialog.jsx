@@ -4,21 +4,18 @@ import Button from './Button';
 import Dialog from './Dialog';
 
 const ConfirmDialog = ({
-  title,
-  message,
   confirmLabel,
   cancelLabel,
   isDestructive,
   onConfirm,
   onCancel,
-  children,
+  ...dialogProps
 }) => {
   const {t} = useTranslation();
 
   return (
     <Dialog
-      title={title}
-      message={message}
+      {...dialogProps}
       onClose={onCancel}
       buttons={[
         <Button
@@ -33,9 +30,8 @@ const ConfirmDialog = ({
           label={confirmLabel}
           onPress={onConfirm}
         />,
-      ]}>
-      {children}
-    </Dialog>
+      ]}
+    />
   );
 };
 

@@ -31,10 +31,12 @@ import {MaxFontScaleContext} from './maxFontScaleContext';
  *
  * @param {ReactNode[]} [props.buttons] Keyed buttons; they stay in view while
  *   the content scrolls.
+ * @param {boolean} [props.mustReadAll] The buttons scroll with the content
+ *   instead, so that none can be pressed above an unseen warning.
  * @param {Function} props.onClose Called for the Android back button and
  *   VoiceOver's escape gesture.
  */
-const Dialog = ({title, message, buttons, onClose, children}) => {
+const Dialog = ({title, message, buttons, mustReadAll, onClose, children}) => {
   const id = useId();
   const scrollRef = useRef(null);
   const {presentedId, requestPresentation} = useContext(DialogContext);
@@ -84,8 +86,9 @@ const Dialog = ({title, message, buttons, onClose, children}) => {
                   )}
                   {message && <AppText tone="neutral">{message}</AppText>}
                   {children}
+                  {mustReadAll && <ButtonRow>{buttons}</ButtonRow>}
                 </FormScrollView>
-                {buttons && (
+                {buttons && !mustReadAll && (
                   <View style={{paddingHorizontal: padding}}>
                     <ButtonRow>{buttons}</ButtonRow>
                   </View>

@@ -15,6 +15,7 @@ const CriticalChangeDialog = ({
 
   return (
     <ConfirmDialog
+      mustReadAll
       title={t('write.critical.title')}
       message={t('write.critical.message')}
       confirmLabel={t('write.critical.confirm')}
