@@ -59,6 +59,7 @@ export const createFormatters = ({t, language, delayUnit}) => {
     formatCountdown,
     formatConfigValue,
     formatByteCount: byteCount => formatByteCountIn(language, byteCount),
+    formatRssi: rssi => `${String(rssi).replace('-', '−')} dBm`,
     formatDate,
     formatTime,
     formatTimeWithSeconds: time =>

@@ -13,7 +13,7 @@ import {useFormatters} from '../hooks/useFormatters';
 
 const DeviceDetailsDialog = ({deviceInfo, onClose}) => {
   const {t} = useTranslation();
-  const {formatNumber, formatVoltage} = useFormatters();
+  const {formatNumber, formatRssi, formatVoltage} = useFormatters();
   const rssi = useSelector(selectRssi);
   const badFrameCount = useSelector(selectBadFrameCount);
   const {minVoltageV, maxVoltageV} = deviceInfo;
@@ -38,7 +38,7 @@ const DeviceDetailsDialog = ({deviceInfo, onClose}) => {
         />
         <ValueRow
           label={t('monitor.details.signal')}
-          value={rssi === null ? t('values.noData') : `${rssi} dBm`}
+          value={rssi === null ? t('values.noData') : formatRssi(rssi)}
         />
         <ValueRow
           label={t('monitor.details.badFrames')}

@@ -3,28 +3,33 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../../assets/theme';
 import {getSignalLevel} from '../../domain/scanResults';
 import AppText from '../components/AppText';
+import {useFormatters} from '../hooks/useFormatters';
 
 const BAR_HEIGHTS = [6, 11, 16];
 
-const SignalStrength = ({rssi}) => (
-  <View style={styles.container}>
-    <View aria-hidden style={styles.bars}>
-      {BAR_HEIGHTS.map((height, index) => (
-        <View
-          key={height}
-          style={[
-            styles.bar,
-            {height},
-            index < getSignalLevel(rssi) && styles.activeBar,
-          ]}
-        />
-      ))}
+const SignalStrength = ({rssi}) => {
+  const {formatRssi} = useFormatters();
+
+  return (
+    <View style={styles.container}>
+      <View aria-hidden style={styles.bars}>
+        {BAR_HEIGHTS.map((height, index) => (
+          <View
+            key={height}
+            style={[
+              styles.bar,
+              {height},
+              index < getSignalLevel(rssi) && styles.activeBar,
+            ]}
+          />
+        ))}
+      </View>
+      <AppText variant="secondary" tone="neutral" isTabular>
+        {formatRssi(rssi)}
+      </AppText>
     </View>
-    <AppText variant="secondary" tone="neutral" isTabular>
-      {`${String(rssi).replace('-', '−')} dBm`}
-    </AppText>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {alignItems: 'flex-end', gap: 2},
