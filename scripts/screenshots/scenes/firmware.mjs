@@ -204,7 +204,7 @@ export const scenes = {
     await app.press('Replace');
     await waitForPercent(app, '[1-5]\\d');
     await updatePhone(app, {adapterState: 'PoweredOff'});
-    await app.waitForText('Switch Bluetooth on');
+    await app.waitForText('Turn on Bluetooth');
     await capture('bluetooth-off-and-storage-full');
     await updatePhone(app, {adapterState: 'PoweredOn'});
     await reloadApp(app);

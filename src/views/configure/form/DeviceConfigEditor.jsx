@@ -15,7 +15,7 @@ import WriteLeaveGuard from '../write/WriteLeaveGuard';
 import WriteOutcome from '../write/WriteOutcome';
 import {useDeviceWrite, WRITE_RESULT_KEY} from '../write/useDeviceWrite';
 import ConfigForm from './ConfigForm';
-import ConfigRereadNotice from './ConfigRereadNotice';
+import RereadButton from './RereadButton';
 import {useConfigForm} from './useConfigForm';
 import {useDeviceValues} from './useDeviceValues';
 
@@ -39,6 +39,10 @@ const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
   // Each read yields a new object, so the same one means no read since the write.
   const knownConfig =
     lacksReadBack && deviceConfig === configBeforeWrite ? null : deviceConfig;
+  const reread =
+    lacksReadBack && knownConfig
+      ? {isApplied: findDifferingFields(result.sent, knownConfig).length === 0}
+      : null;
 
   // From Write until it is verified or refused, the form keeps what was sent.
   const keepsSentValues = result
@@ -84,10 +88,9 @@ const DeviceConfigEditor = ({deviceInfo, deviceConfig}) => {
         ref={form.createTargetRef(WRITE_RESULT_KEY)}
         target="config"
         result={result}
-        isOutdated={isResultOutdated}>
-        {lacksReadBack && (
-          <ConfigRereadNotice sent={result.sent} deviceConfig={knownConfig} />
-        )}
+        isOutdated={isResultOutdated}
+        reread={reread}>
+        {lacksReadBack && !reread && <RereadButton />}
       </WriteOutcome>
       <WriteLeaveGuard hasEdits={hasEdits} />
       {isConfirming && (

@@ -25,7 +25,6 @@ import {useDeviceWrite, WRITE_RESULT_KEY} from '../write/useDeviceWrite';
 import LiveNetwork from './LiveNetwork';
 import NodesUnavailable from './NodesUnavailable';
 import PlanComparison from './PlanComparison';
-import TableRereadNotice from './TableRereadNotice';
 import {useLiveNodes} from './useLiveNodes';
 
 /** Online Network for one master. `master` is its Config. */
@@ -58,6 +57,13 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
     result?.status === 'verified' &&
     findDifferingSerials(result.sent.nodes, table).length > 0;
   const lacksReadBack = result?.status === 'failed' && !result.readBack;
+  const reread =
+    lacksReadBack && isFresh && !hasFailed
+      ? {
+          isApplied:
+            findDifferingSerials(result.sent.nodes, deviceTable).length === 0,
+        }
+      : null;
   const errors = findNodeErrors(master, table, getName);
   const invalidSerials = Object.keys(errors);
 
@@ -144,14 +150,9 @@ const NodeTableEditor = ({serial: masterSerial, master}) => {
         target="network"
         result={result}
         isOutdated={isResultOutdated}
-        getNodeName={getName}>
-        {lacksReadBack && isFresh && !hasFailed && (
-          <TableRereadNotice
-            sentTable={result.sent.nodes}
-            deviceTable={deviceTable}
-          />
-        )}
-      </WriteOutcome>
+        reread={reread}
+        getNodeName={getName}
+      />
       <WriteLeaveGuard hasEdits={hasEdits} />
     </DeviceScreen>
   );

@@ -10,12 +10,15 @@ import WriteFailure from './WriteFailure';
  *
  * @param {'config'|'network'} props.target
  * @param {boolean} props.isOutdated The form no longer shows what was verified.
+ * @param {{isApplied: boolean}|null} props.reread What a later read showed of
+ *   a write whose own read-back failed.
  */
 const WriteOutcome = ({
   ref,
   target,
   result,
   isOutdated,
+  reread,
   getNodeName,
   children,
 }) => {
@@ -37,7 +40,17 @@ const WriteOutcome = ({
           )}
         />
       )}
-      <WriteFailure result={result} getNodeName={getNodeName} />
+      {reread ? (
+        <Notice
+          tone={reread.isApplied ? 'action' : 'fault'}
+          title={t('write.reread.title')}
+          message={t(
+            `write.reread.${target}.${reread.isApplied ? 'matches' : 'differs'}`,
+          )}
+        />
+      ) : (
+        <WriteFailure result={result} getNodeName={getNodeName} />
+      )}
       {children}
     </View>
   );
