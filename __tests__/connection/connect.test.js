@@ -1,4 +1,5 @@
 import {
+  FACTORY_NEW_PIN,
   FACTORY_NEW_SERIAL,
   MASTER_SERIAL,
   STANDALONE_PIN,
@@ -51,11 +52,12 @@ test('the status goes through connecting and authenticating to connected', async
   ]);
 });
 
-test('the PIN 0042 keeps its leading zeros', async () => {
+test('a PIN keeps its leading zeros', async () => {
   const {lock, connect} = createTestSession({serial: FACTORY_NEW_SERIAL});
 
-  await connect('0042');
+  await connect(FACTORY_NEW_PIN);
 
+  expect(lock.getReceivedPins()).toEqual([expect.stringMatching(/^00/)]);
   expect(lock.isAuthenticated()).toBe(true);
 });
 

@@ -31,7 +31,7 @@ export const SCHEMA_VERSION = 1;
  */
 
 /**
- * The specification's DeviceConfig: a Config plus these fields.
+ * A device of a project: a Config plus these fields.
  *
  * @typedef {Object} PlannedDevice
  * @property {string} id
