@@ -1,5 +1,4 @@
 import {
-  FACTORY_NEW_PIN,
   FACTORY_NEW_SERIAL,
   MASTER_SERIAL,
   STANDALONE_PIN,
@@ -55,7 +54,7 @@ test('the status goes through connecting and authenticating to connected', async
 test('a PIN keeps its leading zeros', async () => {
   const {lock, connect} = createTestSession({serial: FACTORY_NEW_SERIAL});
 
-  await connect(FACTORY_NEW_PIN);
+  await connect(lock.pin);
 
   expect(lock.getReceivedPins()).toEqual([expect.stringMatching(/^00/)]);
   expect(lock.isAuthenticated()).toBe(true);
