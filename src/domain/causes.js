@@ -3,6 +3,7 @@ import {
   getInputInterruption,
   getPathState,
 } from './electricalPath';
+import {MAX_SWITCH_OFF_DELAY_MS} from './telemetry';
 import {getVoltageLevel} from './voltageReading';
 
 /**
@@ -11,8 +12,6 @@ import {getVoltageLevel} from './voltageReading';
  * @property {'error'|'warning'|'info'} severity
  * @property {import('./events').DiagnosticEvent} [event] Set for 'event'.
  */
-
-const MAX_SWITCH_OFF_DELAY_MS = 1000;
 
 const findEventCause = (activeFaults, severity) => {
   const event = activeFaults.find(fault => fault.severity === severity);

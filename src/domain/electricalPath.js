@@ -11,6 +11,14 @@ const FAULT_BIT_OFFSET = 8;
 
 const isBitSet = (mask, index) => (mask & (1 << index)) !== 0;
 
+/** @returns {'gateOpen'|'gateUnknown'|'inputTripped'|null} */
+export const getInputInterruption = ({gate, safetyInput}) => {
+  if (gate !== 'closed') {
+    return gate === 'open' ? 'gateOpen' : 'gateUnknown';
+  }
+  return safetyInput === 'tripped' ? 'inputTripped' : null;
+};
+
 /**
  * @param {Object|null} sample The live telemetry, or null when it is stale.
  * @returns {'conducting'|'open'|'fault'|'noData'}
@@ -23,17 +31,8 @@ export const getPathState = (sample, element) => {
   if (isBitSet(sample.pathSegments, FAULT_BIT_OFFSET + index)) {
     return 'fault';
   }
-  const isInputClosed = sample.gate === 'closed' && sample.safetyInput === 'ok';
-  if (element === 'safetyInput' && !isInputClosed) {
+  if (element === 'safetyInput' && getInputInterruption(sample) !== null) {
     return 'open';
   }
   return isBitSet(sample.pathSegments, index) ? 'conducting' : 'open';
-};
-
-/** @returns {'gateOpen'|'gateUnknown'|'inputTripped'|null} */
-export const getInputInterruption = ({gate, safetyInput}) => {
-  if (gate !== 'closed') {
-    return gate === 'open' ? 'gateOpen' : 'gateUnknown';
-  }
-  return safetyInput === 'tripped' ? 'inputTripped' : null;
 };

@@ -1,8 +1,7 @@
+import {MAX_SWITCH_OFF_DELAY_MS} from './telemetry';
+
 /** In the order that they must pass. These are the keys of `testResults`. */
 export const TEST_STEPS = ['gateOpen', 'gateClose', 'lock'];
-
-/** How long after the gate opens the safety output may still be ON. */
-const MAX_OUTPUT_DELAY_MS = 1000;
 
 /** The telemetry fields that the steps evaluate. */
 export const TESTED_FIELDS = ['gate', 'magnet', 'safetyOutput'];
@@ -95,7 +94,7 @@ export const advanceTest = (test, sample) => {
     hasFailed:
       gate === 'open' &&
       safetyOutput &&
-      ts - gateOpenedAt > MAX_OUTPUT_DELAY_MS,
+      ts - gateOpenedAt > MAX_SWITCH_OFF_DELAY_MS,
     gateOpenedAt: gate === 'closed' ? null : gateOpenedAt,
     previousSample: sample,
   };

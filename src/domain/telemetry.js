@@ -14,6 +14,9 @@
 export const TELEMETRY_TIMEOUT_MS = 1000;
 export const MAX_SAMPLE_COUNT = 600;
 
+/** How long the safety output may stay ON after its input is interrupted. */
+export const MAX_SWITCH_OFF_DELAY_MS = 1000;
+
 /** A sample from the future predates a clock change, so its age is unknown. */
 export const isSampleFresh = (sample, now) =>
   Math.abs(now - sample.ts) < TELEMETRY_TIMEOUT_MS;
