@@ -1,6 +1,7 @@
 import EventEmitter from 'eventemitter3';
 
 import {AppError} from '../domain/appError';
+import {ERROR_CODES_BY_ADAPTER_STATE} from '../domain/connection';
 import {ignoreError} from './ble/bleErrors';
 import {createGattConnection} from './ble/gattConnection';
 import {createScanner} from './ble/scanner';
@@ -30,18 +31,12 @@ const ADAPTER_STATES = {
   Unsupported: 'unsupported',
 };
 
-const ADAPTER_ERROR_CODES = {
-  off: 'bluetoothOff',
-  unauthorized: 'bluetoothUnauthorized',
-  unsupported: 'bluetoothUnsupported',
-};
-
 // After these failures the cached device id no longer leads to the serial.
 const STALE_DEVICE_ID_CODES = ['serialMismatch', 'deviceNotFound'];
 
 const createAdapterError = adapterState =>
   new AppError(
-    ADAPTER_ERROR_CODES[adapterState] ?? 'linkLost',
+    ERROR_CODES_BY_ADAPTER_STATE[adapterState] ?? 'linkLost',
     'adapter is not powered on',
     {adapterState},
   );
@@ -159,7 +154,7 @@ export const createBleDeviceLink = ({createBleManager}) => {
   const connect = async serial => {
     disconnect();
     getManager();
-    if (state.adapterState in ADAPTER_ERROR_CODES) {
+    if (state.adapterState in ERROR_CODES_BY_ADAPTER_STATE) {
       throw createAdapterError(state.adapterState);
     }
     scanner.stop();

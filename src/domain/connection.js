@@ -4,6 +4,13 @@ export const MAX_PIN_ATTEMPT_COUNT = 3;
 export const MAX_RECONNECT_ATTEMPT_COUNT = 3;
 export const RECONNECT_INTERVAL_MS = 2000;
 
+/** The adapter states in which no scan or connection can start. */
+export const ERROR_CODES_BY_ADAPTER_STATE = {
+  off: 'bluetoothOff',
+  unauthorized: 'bluetoothUnauthorized',
+  unsupported: 'bluetoothUnsupported',
+};
+
 const PIN_ERROR_CODES = ['pinRequired', 'wrongPin', 'pinLockout'];
 // `pairingTimeout` is absent: on a bonded reconnect it is a read that hung.
 const PAIRING_ERROR_CODES = ['bondLost', 'pairingRefused'];

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
+import {ERROR_CODES_BY_ADAPTER_STATE} from '../../domain/connection';
 import {selectAdapterState, selectConnectionStatus} from './connectionSlice';
 import {
   selectBluetoothPermission,
@@ -12,12 +13,6 @@ const ERROR_CODES_BY_PERMISSION = {
   denied: 'bluetoothDenied',
   blocked: 'bluetoothUnauthorized',
   unavailable: 'bluetoothUnsupported',
-};
-
-const ERROR_CODES_BY_ADAPTER_STATE = {
-  off: 'bluetoothOff',
-  unauthorized: 'bluetoothUnauthorized',
-  unsupported: 'bluetoothUnsupported',
 };
 
 /**
