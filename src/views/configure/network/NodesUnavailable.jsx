@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 
-import {selectConnectionStatus} from '../../../redux/connection/connectionSlice';
+import {selectCanReadDevice} from '../../../redux/diagnostics/monitorSelectors';
 import EmptyState from '../../components/EmptyState';
 import LoadingState from '../../components/LoadingState';
 
 /** Replaces the diagram until the first read of the nodes succeeds. */
 const NodesUnavailable = ({hasFailed}) => {
   const {t} = useTranslation();
-  const isConnected = useSelector(selectConnectionStatus) === 'connected';
+  const canReadDevice = useSelector(selectCanReadDevice);
 
-  if (!isConnected) {
+  if (!canReadDevice) {
     return (
       <EmptyState
         icon="bluetooth-disabled"

@@ -3,14 +3,14 @@ import {useCallback, useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {TELEMETRY_TIMEOUT_MS} from '../../../domain/telemetry';
-import {selectConnectionStatus} from '../../../redux/connection/connectionSlice';
-import {selectLiveTelemetry} from '../../../redux/connection/telemetrySlice';
 import {readNodes} from '../../../redux/deviceWrite/deviceReadThunks';
+import {
+  selectCanReadDevice,
+  selectHasLiveData,
+} from '../../../redux/diagnostics/monitorSelectors';
 
 // Leaves a slow link over half of TELEMETRY_TIMEOUT_MS to answer.
 const POLL_INTERVAL_MS = 400;
-
-const selectHasTelemetry = state => selectLiveTelemetry(state) !== null;
 
 /**
  * Polls the connected master's nodes while the screen is focused. `nodes` is
@@ -20,8 +20,8 @@ const selectHasTelemetry = state => selectLiveTelemetry(state) !== null;
 export const useLiveNodes = () => {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const isConnected = useSelector(selectConnectionStatus) === 'connected';
-  const hasTelemetry = useSelector(selectHasTelemetry);
+  const canReadDevice = useSelector(selectCanReadDevice);
+  const hasLiveData = useSelector(selectHasLiveData);
   const [latestRead, setLatestRead] = useState(null);
   const [expiredRead, setExpiredRead] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
@@ -32,7 +32,7 @@ export const useLiveNodes = () => {
   );
 
   useEffect(() => {
-    if (!isFocused || !isConnected) {
+    if (!isFocused || !canReadDevice) {
       return undefined;
     }
     let isStopped = false;
@@ -53,7 +53,7 @@ export const useLiveNodes = () => {
       isStopped = true;
       clearTimeout(timer);
     };
-  }, [dispatch, isConnected, isFocused, storeNodes]);
+  }, [dispatch, canReadDevice, isFocused, storeNodes]);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -65,7 +65,7 @@ export const useLiveNodes = () => {
 
   // Timers stop in the background, so the timestamp is checked as well.
   const isFresh =
-    hasTelemetry &&
+    hasLiveData &&
     latestRead !== null &&
     latestRead !== expiredRead &&
     Date.now() - latestRead.readAt <= TELEMETRY_TIMEOUT_MS;
